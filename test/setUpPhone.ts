@@ -1,0 +1,10 @@
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-safe-area-context', () => {
+  return jest.requireActual('react-native-safe-area-context/jest/mock').default;
+});
+jest.mock('react-native-keyboard-controller', () => {
+  return jest.requireActual('react-native-keyboard-controller/jest');
+});
+
+setUpTests();
