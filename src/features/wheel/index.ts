@@ -1,1 +1,5 @@
-export {};
+export { Confetti } from './confetti/Confetti';
+export { WHEEL_STYLE_NAMES } from './styleSpecs';
+export type { PointerSide, WheelPhase } from './types';
+export { WheelThumbnail } from './WheelThumbnail';
+export { WheelView } from './WheelView';

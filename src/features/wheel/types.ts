@@ -1,0 +1,3 @@
+export type WheelPhase = 'idle' | 'spinning' | 'revealed';
+
+export type PointerSide = 'top' | 'right';
