@@ -32,7 +32,7 @@ export function createCastService(): CastService {
     listeners.forEach((listener) => listener());
   }
 
-  ExternalDisplayModule.addListener('onDisplayChange', refreshDisplay);
+  ExternalDisplayModule.addListener('onExternalDisplayChange', refreshDisplay);
   refreshDisplay();
 
   return {
@@ -46,6 +46,6 @@ export function createCastService(): CastService {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', width: 0, height: 0, pointerEvents: 'none' },
+  host: { position: 'absolute', width: 0, height: 0 },
   content: { position: 'absolute', top: 0, left: 0 },
 });
