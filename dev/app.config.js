@@ -3,12 +3,17 @@ const { getConfig } = require('expo/config');
 
 const { exp } = getConfig(path.join(__dirname, '..'), { skipPlugins: true });
 
+const icon = path.posix.join('..', exp.icon);
+
 module.exports = {
   name: exp.name,
   slug: exp.slug,
   scheme: exp.scheme,
   version: exp.version,
   orientation: exp.orientation,
-  platforms: ['ios', 'android', 'web'],
-  web: { output: 'single' },
+  userInterfaceStyle: exp.userInterfaceStyle,
+  backgroundColor: exp.backgroundColor,
+  icon,
+  platforms: [...exp.platforms, 'web'],
+  web: { output: 'single', favicon: icon },
 };
