@@ -1,0 +1,52 @@
+import { clearWins, updateOption } from '../../domain/wheelChanges';
+import { getTimestamp, type ActionContext } from '../actionContext';
+import { ActionError } from '../errors';
+import type { LockGrant } from '../lockGuard';
+
+export interface PoolActions {
+  /** Clears the wheel's wins and keeps its history. */
+  resetPool(wheelId: string, grant?: LockGrant): Promise<void>;
+  /** Returns the wheel's latest win to the pool and marks its draw. Does nothing a second time. */
+  putBackLastWin(wheelId: string, grant?: LockGrant): Promise<void>;
+  setOptionEnabled(
+    wheelId: string,
+    optionId: string,
+    enabled: boolean,
+    grant?: LockGrant,
+  ): Promise<void>;
+}
+
+export function createPoolActions({
+  crypto,
+  journal,
+  wheels,
+  runProtectedChange,
+}: ActionContext): PoolActions {
+  return {
+    resetPool: (wheelId, grant) =>
+      runProtectedChange(wheelId, grant, (wheel) => wheels.write(clearWins(wheel))),
+
+    putBackLastWin: (wheelId, grant) =>
+      runProtectedChange(wheelId, grant, async ({ lastWin, lastDrawId }) => {
+        if (!lastWin || !lastDrawId) return;
+        await journal.begin({
+          type: 'putBack',
+          id: crypto.createId(),
+          wheelId,
+          drawId: lastDrawId,
+          pageNumber: lastWin.pageNumber,
+          returnedAt: getTimestamp(),
+        });
+        await journal.finish();
+      }),
+
+    setOptionEnabled: (wheelId, optionId, enabled, grant) =>
+      runProtectedChange(wheelId, grant, async (wheel) => {
+        const updatedWheel = updateOption(wheel, optionId, () => ({ enabled }));
+        if (!updatedWheel.options.some((option) => option.enabled)) {
+          throw new ActionError('lastOptionEnabled', `Option ${optionId} is the only enabled one`);
+        }
+        await wheels.write({ ...updatedWheel, updatedAt: getTimestamp() });
+      }),
+  };
+}

@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+/** `blocked` means that only the system settings can grant the permission. */
+export type CameraPermission = 'granted' | 'denied' | 'blocked';
+
+export interface ScannerViewProps {
+  /** Fires repeatedly while a QR code is in view. */
+  onScan(text: string): void;
+  /** The camera could not start. */
+  onError(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface QrScannerService {
+  requestCameraPermission(): Promise<CameraPermission>;
+  ScannerView: ComponentType<ScannerViewProps>;
+  /** Returns the text of every QR code in the images that the user picks, or null on cancel. */
+  scanPickedImages(): Promise<string[] | null>;
+}
