@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { UNLOCKED_STATE } from '../src/domain/lock';
 import { fillColors } from '../src/domain/palette';
 import { getTheme } from '../src/theme/themes';
@@ -83,4 +85,23 @@ export function createDraw(overrides = {}) {
     returnedAt: null,
     ...overrides,
   };
+}
+
+/** Returns `count` draws a minute apart, oldest first, that rotate through `wheelIds`. */
+export function createDraws(count, wheelIds = ['wheel-1']) {
+  return Array.from({ length: count }, (_, index) =>
+    createDraw({
+      id: `draw-${index}`,
+      wheelId: wheelIds[index % wheelIds.length],
+      optionName: `Name ${index}`,
+      at: new Date(Date.parse(CREATED_AT) - (count - index) * 60_000).toISOString(),
+    }),
+  );
+}
+
+/** Wheel overrides for a lock with `pin`, or without one if null. */
+export function createLockFields(pin = '1234') {
+  if (pin === null) return { locked: true };
+  const lockPinHash = createHash('sha256').update(`salt:${pin}`).digest('hex');
+  return { locked: true, lockPinSalt: 'salt', lockPinHash };
 }

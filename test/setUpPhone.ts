@@ -1,3 +1,4 @@
+import { configureGlobal } from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-safe-area-context', () => {
@@ -8,3 +9,8 @@ jest.mock('react-native-keyboard-controller', () => {
 });
 
 setUpTests();
+configureGlobal({ seed: 20270111 });
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});

@@ -1,0 +1,70 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmProvider, PortalHost, ToastProvider } from './components';
+import { createStores, StoresContext, useDataState } from './data';
+import { ErrorBoundary } from './features/errors';
+import { LockProvider } from './features/lock';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ServicesContext, type Services } from './services/Services';
+import { ThemeProvider, useAppFonts } from './theme';
+
+interface AppProps {
+  services: Services;
+  /** Rendered above the screens, inside every provider. */
+  children?: ReactNode;
+}
+
+function AppContent({ children }: Pick<AppProps, 'children'>): ReactNode {
+  const areFontsLoaded = useAppFonts();
+  const isDataLoaded = useDataState(({ isLoaded }) => isLoaded);
+  const themeIndex = useDataState(({ settings }) => settings.defaultTheme);
+  // The splash screen stays until NavigationRoot is ready.
+  if (!areFontsLoaded || !isDataLoaded) return null;
+
+  return (
+    <ThemeProvider themeIndex={themeIndex}>
+      <ErrorBoundary>
+        <NavigationRoot>
+          <ActionSheetProvider>
+            <ToastProvider>
+              <PortalHost>
+                <ConfirmProvider>
+                  <LockProvider>
+                    <RootNavigator />
+                    {children}
+                  </LockProvider>
+                </ConfirmProvider>
+              </PortalHost>
+            </ToastProvider>
+          </ActionSheetProvider>
+        </NavigationRoot>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}
+
+export function App({ services, children }: AppProps): ReactNode {
+  const [stores] = useState(() => createStores(services));
+  useEffect(() => {
+    void stores.actions.loadData();
+  }, [stores]);
+
+  return (
+    <ServicesContext value={services}>
+      <StoresContext value={stores}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <AppContent>{children}</AppContent>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoresContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,103 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+
+import { createStylesHook, FONT_FAMILIES, useTheme } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { getToneColor, Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const VARIANT_TONES = {
+  primary: 'onAccent',
+  secondary: 'default',
+  quiet: 'muted',
+  danger: 'danger',
+} as const;
+
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  variant?: keyof typeof VARIANT_TONES;
+  size?: 'small' | 'medium' | 'large';
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  labelStyle?: StyleProp<TextStyle>;
+}
+
+export function Button({
+  label,
+  icon,
+  variant = 'secondary',
+  size = 'medium',
+  isBusy = false,
+  disabled,
+  style,
+  labelStyle,
+  ...props
+}: ButtonProps): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const tone = VARIANT_TONES[variant];
+  const color = getToneColor(theme, tone);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      {...props}
+      style={[
+        styles.base,
+        styles[size],
+        styles[variant],
+        disabled && styles.withoutGlow,
+        isBusy && styles.busy,
+        style,
+      ]}
+    >
+      {variant === 'primary' && (
+        <LinearGradient
+          colors={[theme.colors.accentLight, theme.colors.accent]}
+          locations={[0, 0.6]}
+          style={styles.gradient}
+        />
+      )}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} color={color} size={19} />
+      )}
+      <Text
+        variant="bodyStrong"
+        tone={tone}
+        centered
+        style={[styles.label, variant === 'primary' && styles.primaryLabel, labelStyle]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  small: { minHeight: 44 },
+  medium: { minHeight: 50 },
+  large: { minHeight: 56 },
+  primary: { backgroundColor: colors.accent, boxShadow: shadow.accentGlow },
+  secondary: { backgroundColor: colors.surfaceRaised, borderWidth: 1, borderColor: colors.border },
+  quiet: { paddingHorizontal: spacing.md },
+  danger: { backgroundColor: colors.dangerSoft, borderWidth: 1, borderColor: colors.danger },
+  withoutGlow: { boxShadow: [] },
+  busy: { opacity: 0.85 },
+  gradient: { ...StyleSheet.absoluteFill, borderRadius: radius.pill },
+  label: { flexShrink: 1 },
+  primaryLabel: { fontFamily: FONT_FAMILIES.bold },
+}));

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, useTheme } from '../../theme';
+import { Text } from '../Text';
+import { Overlay, type OverlayProps } from './Overlay';
+
+interface DialogProps extends OverlayProps {
+  message?: string;
+  /** The dialog's buttons, and any content before them. */
+  children: ReactNode;
+}
+
+function DialogPanel({
+  progress,
+  title,
+  message,
+  children,
+}: DialogProps & { progress: SharedValue<number> }): ReactNode {
+  const { spacing } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: 0.94 + 0.06 * progress.get() }],
+  }));
+  return (
+    <View
+      style={[
+        styles.area,
+        { paddingTop: insets.top + spacing.md, paddingBottom: insets.bottom + spacing.md },
+      ]}
+    >
+      <Animated.View style={[styles.panel, entranceStyle]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title" centered style={styles.title}>
+            {title}
+          </Text>
+          {message ? (
+            <Text tone="muted" centered>
+              {message}
+            </Text>
+          ) : null}
+          <View style={styles.actions}>{children}</View>
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <Overlay
+      {...props}
+      renderPanel={(progress) => <DialogPanel {...props} progress={progress} />}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
+  area: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadow.overlay,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  title: { fontSize: 21, lineHeight: 27 },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+}));

@@ -1,0 +1,113 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { createStylesHook, useTheme } from '../../theme';
+import { Portal } from './Portal';
+
+export interface OverlayProps {
+  visible: boolean;
+  title: string;
+  /** Called for the scrim, Android's back button and the screen reader's escape gesture. */
+  onClose(): void;
+}
+
+interface OverlayContentProps extends OverlayProps {
+  /** `progress` runs from 0 (closed) to 1 (open). */
+  renderPanel(progress: SharedValue<number>): ReactNode;
+}
+
+function OverlayLayer({ visible, title, onClose, renderPanel }: OverlayContentProps): ReactNode {
+  const { animation } = useTheme();
+  const styles = useStyles();
+  const progress = useSharedValue(0);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const close = useEffectEvent(onClose);
+  const announceTitle = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(title));
+
+  useEffect(() => {
+    progress.set(
+      withTiming(visible ? 1 : 0, {
+        duration: animation.normalMs,
+        easing: Easing.out(Easing.cubic),
+      }),
+    );
+    if (visible) announceTitle();
+  }, [visible, progress, animation]);
+
+  useEffect(() => {
+    if (!visible || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [visible]);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={visible}
+      aria-hidden={!visible}
+      onAccessibilityEscape={onClose}
+      style={[styles.layer, !visible && styles.closing]}
+    >
+      <Animated.View style={[styles.scrim, scrimStyle]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.layer} />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        {renderPanel(progress)}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The scrim, transition and dismissal that BottomSheet and Dialog share. */
+export function Overlay(props: OverlayContentProps): ReactNode {
+  const { animation } = useTheme();
+  const { visible } = props;
+  // Stays true until the closing transition has ended.
+  const [isMounted, setIsMounted] = useState(visible);
+  if (visible && !isMounted) setIsMounted(true);
+
+  // A layout effect runs before the panel mounts, so a field with autoFocus keeps its keyboard.
+  useLayoutEffect(() => {
+    if (isMounted) Keyboard.dismiss();
+  }, [visible, isMounted]);
+
+  useEffect(() => {
+    if (visible || !isMounted) return;
+    const timer = setTimeout(() => setIsMounted(false), animation.normalMs);
+    return () => clearTimeout(timer);
+  }, [visible, isMounted, animation]);
+
+  if (!isMounted) return null;
+  return (
+    <Portal isModal={visible}>
+      <OverlayLayer {...props} />
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  layer: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+
+export interface WindowLayout {
+  /** Wider than tall: main content sits beside its controls. */
+  isLandscape: boolean;
+  /** Both sides are at least 600 pt. */
+  isTablet: boolean;
+  /** Under 640 pt tall: a small phone, or any phone in landscape. */
+  isShort: boolean;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  return {
+    isLandscape: width > height,
+    isTablet: Math.min(width, height) >= 600,
+    isShort: height < 640,
+  };
+}

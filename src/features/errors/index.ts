@@ -1,0 +1,3 @@
+export { ErrorBoundary } from './ErrorBoundary';
+export { StorageBanner } from './StorageBanner';
+export { useRunAction } from './useRunAction';

@@ -1,0 +1,1 @@
+export { LockProvider, useRequestGrant } from './LockProvider';

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceCard } from '../../components';
+import { convertColor } from '../../domain/palette';
+import type { Segment } from '../../domain/segments';
+import type { WheelStyle } from '../../domain/wheelContent';
+import { createStylesHook, getTheme, THEMES } from '../../theme';
+import { WheelTile } from './WheelTile';
+
+interface ThemePickerProps {
+  /** The accessible name of the group. */
+  label: string;
+  selectedIndex: number;
+  /** Colored for the selected theme. Each card shows them as its own theme would recolor them. */
+  segments: readonly Segment[];
+  wheelStyle: WheelStyle;
+  onSelect(themeIndex: number): void;
+  disabled?: boolean;
+}
+
+export function ThemePicker({
+  label,
+  selectedIndex,
+  segments,
+  wheelStyle,
+  onSelect,
+  disabled,
+}: ThemePickerProps): ReactNode {
+  const styles = useStyles();
+  const selectedPalette = getTheme(selectedIndex).palette;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {THEMES.map(({ index, name, palette }) => (
+        <ChoiceCard
+          key={index}
+          label={name}
+          isSelected={index === selectedIndex}
+          disabled={disabled}
+          onPress={() => onSelect(index)}
+          style={styles.card}
+        >
+          <WheelTile
+            themeIndex={index}
+            wheelStyle={wheelStyle}
+            segments={segments.map((segment) => ({
+              ...segment,
+              color: convertColor(segment.color, selectedPalette, palette),
+            }))}
+          />
+        </ChoiceCard>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  card: { width: '25%' },
+}));

@@ -1,0 +1,2 @@
+export { ThemePicker } from './ThemePicker';
+export { WheelTile } from './WheelTile';
