@@ -3,7 +3,8 @@ const { getConfig } = require('expo/config');
 
 const { exp } = getConfig(path.join(__dirname, '..'), { skipPlugins: true });
 
-const icon = path.posix.join('..', exp.icon);
+// Absolute, because Expo resolves `web.favicon` against the working directory.
+const icon = path.join(__dirname, '..', exp.icon);
 
 module.exports = {
   name: exp.name,
