@@ -16,7 +16,7 @@ export interface ServerProcess {
 
 /** Runs the command of `npm start` on a free loopback port, with `variables` as its settings. */
 export function spawnServer(variables: Record<string, string>): ServerProcess {
-  const nodeArguments = packageJson.scripts.start.split(' ').slice(1);
+  const nodeArguments = packageJson.scripts.start.replace('exec node ', '').split(' ');
   const child = spawn(process.execPath, nodeArguments, {
     cwd: path.join(__dirname, '..'),
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...variables },
