@@ -1,10 +1,24 @@
-import type { ReactNode } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { G } from 'react-native-svg';
 
-import { createSectorPath } from '../../components/backdrop';
-import type { Segment } from '../../domain/segments';
+import { isIconName } from '../../components/Icon';
+import { getInitialRotation, type Segment } from '../../domain/segments';
 import type { WheelStyle } from '../../domain/wheelContent';
-import { useTheme } from '../../theme';
+import { getLabelColor, useTheme } from '../../theme';
+import { FaceShading } from './body/FaceShading';
+import { BODY_EXTENT, SVG_BODIES } from './body/svgBodies';
+import { createWedges } from './face/faceColors';
+import { getArc, getLabelRadii, getMiddleAngle, getMinFontSize } from './face/faceGeometry';
+import { fitIcon } from './face/fitLabel';
+import { LabelIcon } from './face/LabelIcon';
+import { Wedges } from './face/Wedges';
+import { Blade, PIVOT_RADIUS } from './pointer/pointerParts';
+import { getScale, STYLE_SPECS } from './styleSpecs';
+import { layerStyles, SvgLayer } from './SvgLayer';
+
+/** Icons stand alone in a thumbnail, so they are larger than beside a label. */
+const MAX_ICON_SIZE = 26;
 
 interface WheelThumbnailProps {
   size: number;
@@ -13,19 +27,60 @@ interface WheelThumbnailProps {
   showsIcons?: boolean;
 }
 
-export function WheelThumbnail({ size, segments }: WheelThumbnailProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <Svg aria-hidden width={size} height={size} viewBox="-100 -100 200 200">
-      <Circle r={94} fill={colors.rimDark} />
-      {segments.map(({ optionId, startAngle, endAngle, eligible, color }) => (
-        <Path
-          key={optionId}
-          d={createSectorPath(87, startAngle, endAngle)}
-          fill={eligible ? color : colors.border}
+/** A still picture of a wheel in one SVG, without labels, for lists and choice cards. */
+export const WheelThumbnail = memo(function WheelThumbnail({
+  size,
+  segments,
+  wheelStyle,
+  showsIcons = false,
+}: WheelThumbnailProps): ReactNode {
+  const spec = STYLE_SPECS[wheelStyle];
+  const Body = SVG_BODIES[wheelStyle];
+  const scale = getScale(size);
+  const wedges = createWedges(segments, spec, useTheme());
+  const rotation = getInitialRotation(segments);
+  const { outerRadius } = getLabelRadii(segments.length, spec);
+
+  const icons = wedges.map((wedge, index) => {
+    const name = segments[index]?.icon ?? null;
+    if (!showsIcons || !isIconName(name)) return null;
+    const layout = fitIcon({
+      arc: getArc(wedge),
+      outerRadius,
+      minSize: getMinFontSize(scale),
+      maxSize: MAX_ICON_SIZE,
+    });
+    return (
+      layout && (
+        <LabelIcon
+          key={index}
+          name={name}
+          color={getLabelColor(wedge.fill)}
+          angle={getMiddleAngle(wedge) + rotation}
+          scale={scale}
+          {...layout}
         />
-      ))}
-      <Circle r={13} fill={colors.rimLight} />
-    </Svg>
+      )
+    );
+  });
+
+  return (
+    <View aria-hidden style={[layerStyles.root, { width: size, height: size }]}>
+      {size > 0 && (
+        <View style={[layerStyles.stack, { transform: [{ scaleY: spec.verticalScale }] }]}>
+          <SvgLayer scale={scale} extent={BODY_EXTENT}>
+            <G transform={`rotate(${rotation})`}>
+              <Wedges wedges={wedges} spec={spec} />
+            </G>
+            <FaceShading spec={spec} />
+            <Body />
+            <G transform={`translate(0 ${-PIVOT_RADIUS})`}>
+              <Blade spec={spec} />
+            </G>
+          </SvgLayer>
+          {icons}
+        </View>
+      )}
+    </View>
   );
-}
+});

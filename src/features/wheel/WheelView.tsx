@@ -1,47 +1,84 @@
-import type { ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 
 import type { Segment } from '../../domain/segments';
 import type { WheelStyle } from '../../domain/wheelContent';
-import { useTheme } from '../../theme';
+import { WheelBody } from './body/WheelBody';
+import { Glow } from './effects/Glow';
+import { SpeedFade } from './effects/SpeedFade';
+import { WinnerHighlight } from './effects/WinnerHighlight';
+import { CrossFadingFace } from './face/CrossFadingFace';
+import { useWedges } from './face/useWedges';
+import { Pointer } from './pointer/Pointer';
+import { getScale, STYLE_SPECS } from './styleSpecs';
+import { layerStyles } from './SvgLayer';
 import type { PointerSide, WheelPhase } from './types';
-import { WheelThumbnail } from './WheelThumbnail';
 
 interface WheelViewProps {
+  /** Side of the square that holds the rim and the pointer. The glow overflows it. */
   size: number;
   segments: readonly Segment[];
   wheelStyle: WheelStyle;
+  /** In degrees, clockwise. It may be reduced modulo 360 at any time. */
   rotation: SharedValue<number>;
   pointerSide?: PointerSide;
   phase?: WheelPhase;
+  /** Highlighted while `phase` is `revealed`. */
   winnerIndex?: number | null;
 }
 
-export function WheelView({
+/** The live wheel. It is decorative: it takes no touches and screen readers skip it. */
+export const WheelView = memo(function WheelView({
   size,
   segments,
   wheelStyle,
   rotation,
-  pointerSide,
+  pointerSide = 'top',
+  phase = 'idle',
+  winnerIndex = null,
 }: WheelViewProps): ReactNode {
-  const { colors } = useTheme();
+  const spec = STYLE_SPECS[wheelStyle];
+  const { faceRadius, verticalScale } = spec;
+  const scale = getScale(size);
+  const wedges = useWedges(segments, spec);
+  const endAngles = useMemo(() => wedges.map(({ endAngle }) => endAngle), [wedges]);
+  const isSpinning = phase === 'spinning';
+  const winner = phase === 'revealed' && winnerIndex !== null ? wedges[winnerIndex] : null;
   const faceStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
-  const rotate = pointerSide === 'right' ? '90deg' : '0deg';
+  const sideStyle = [layerStyles.stack, sideStyles[pointerSide]];
+
   return (
-    <View
-      aria-hidden
-      style={{ width: size, height: size, pointerEvents: 'none', transform: [{ rotate }] }}
-    >
-      <Animated.View testID="wheel-face" style={faceStyle}>
-        <WheelThumbnail size={size} segments={segments} wheelStyle={wheelStyle} />
-      </Animated.View>
-      <View testID="wheel-pointer" style={[StyleSheet.absoluteFill, { height: size / 8 }]}>
-        <Svg width={size} height={size / 8} viewBox="-100 -100 200 25">
-          <Path d="M-7 -100H7L0 -78Z" fill={colors.accent} />
-        </Svg>
-      </View>
+    <View aria-hidden style={[layerStyles.root, { width: size, height: size }]}>
+      {size > 0 && (
+        <View style={[layerStyles.stack, { transform: [{ scaleY: verticalScale }] }]}>
+          <Glow scale={scale} phase={phase} />
+          <View style={sideStyle}>
+            <Animated.View testID="wheel-face" style={[layerStyles.stack, faceStyle]}>
+              <CrossFadingFace
+                segments={segments}
+                spec={spec}
+                scale={scale}
+                isSpinning={isSpinning}
+              />
+              <SpeedFade
+                wedges={wedges}
+                faceRadius={faceRadius}
+                scale={scale}
+                rotation={rotation}
+                isSpinning={isSpinning}
+              />
+              <WinnerHighlight winner={winner ?? null} faceRadius={faceRadius} scale={scale} />
+            </Animated.View>
+          </View>
+          <WheelBody wheelStyle={wheelStyle} scale={scale} phase={phase} />
+          <View style={sideStyle}>
+            <Pointer spec={spec} scale={scale} rotation={rotation} endAngles={endAngles} />
+          </View>
+        </View>
+      )}
     </View>
   );
-}
+});
+
+const sideStyles = StyleSheet.create({ top: {}, right: { transform: [{ rotate: '90deg' }] } });

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+
+import { createCirclePath, createPolygonPath, createSparklePath, type Point } from '../paths';
+import { createAreaPath, scatterShapes, SoftLight, VerticalFade } from './shared';
+import type { SceneProps } from './types';
+
+/** Nested cones of these relative widths give a beam its soft edge. */
+const BEAM_WIDTHS = [1, 0.95, 0.89, 0.82, 0.72, 0.58];
+const BEAM_COLOR = '#A48CFF';
+
+function createBeam(source: Point, target: Point, halfWidth: number): string {
+  const end = { x: 2 * target.x - source.x, y: 2 * target.y - source.y };
+  return createPolygonPath(
+    source,
+    { ...end, x: end.x - halfWidth },
+    { ...end, x: end.x + halfWidth },
+  );
+}
+
+/** Crossing stage beams, with gold dust in the air. */
+export function Spotlight(scene: SceneProps): ReactNode {
+  const { height, focus, reach, colors, palette } = scene;
+  const sources = [-1, 1].map((side) => ({ x: focus.x + side * 200, y: -40 }));
+  return (
+    <>
+      <SoftLight center={focus} radius={reach} color={colors.backgroundGlow} />
+      <VerticalFade
+        d={createAreaPath(scene)}
+        color={palette[0] ?? colors.accent}
+        opacity={0.16}
+        fromY={height}
+        toY={height * 0.68}
+      />
+      {sources.flatMap((source) =>
+        BEAM_WIDTHS.map((beamWidth) => (
+          <VerticalFade
+            key={`${source.x}:${beamWidth}`}
+            d={createBeam(source, focus, 250 * beamWidth)}
+            color={BEAM_COLOR}
+            opacity={0.04}
+            fromY={source.y}
+            toY={focus.y * 1.9}
+          />
+        )),
+      )}
+      <Path
+        d={scatterShapes(scene, 130, 1, (center, size) =>
+          createCirclePath(3 + 10 * size ** 2, center),
+        )}
+        fill={colors.accent}
+        fillOpacity={0.05}
+      />
+      <Path
+        d={scatterShapes(scene, 62, 2, (center, size) =>
+          createCirclePath(0.4 + 0.8 * size, center),
+        )}
+        fill={colors.accent}
+        fillOpacity={0.34}
+      />
+      <Path
+        d={scatterShapes(scene, 160, 3, (center, size) => createSparklePath(3 + 5 * size, center))}
+        fill={colors.rimLight}
+        fillOpacity={0.3}
+      />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { useFinish } from '../finishes';
+import { BODY_RADIUS, STYLE_SPECS } from '../styleSpecs';
+import { Hub } from './Hub';
+import { MetalRing } from './MetalRing';
+import { RIM_TRIMS } from './rimTrims';
+
+const { faceRadius, hubRadius } = STYLE_SPECS.classic;
+const RIM = { innerRadius: faceRadius, outerRadius: BODY_RADIUS };
+
+export function ClassicBody(): ReactNode {
+  const Trim = RIM_TRIMS[useFinish().trim];
+  return (
+    <>
+      <MetalRing {...RIM} />
+      <Trim {...RIM} />
+      <Hub radius={hubRadius} />
+    </>
+  );
+}

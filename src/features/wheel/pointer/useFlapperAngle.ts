@@ -1,0 +1,55 @@
+import {
+  useAnimatedReaction,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { findSegmentIndex, getShortestDelta } from '../../../domain/angles';
+import { computePegContact } from './pegContact';
+
+const MAX_DEFLECTION_ANGLE = 24;
+const RECOIL_SPRING = { mass: 1, stiffness: 1100, damping: 24, energyThreshold: 1e-4 };
+/** After a step this large, in degrees, a dropped frame can make the next step look reversed. */
+const ALIASING_STEP = 30;
+
+/** Returns the flapper's rotation: pushed aside by each peg, then released to a damped spring. */
+export function useFlapperAngle(
+  rotation: SharedValue<number>,
+  endAngles: readonly number[],
+): DerivedValue<number> {
+  const isMotionReduced = useReducedMotion();
+  const direction = useSharedValue(1);
+  const previousStep = useSharedValue(0);
+  const contact = useSharedValue(0);
+  const recoil = useSharedValue(0);
+
+  useAnimatedReaction(
+    () => rotation.get(),
+    (current, previous) => {
+      const step = previous === null ? 0 : getShortestDelta(previous, current);
+      if (isMotionReduced || previous === null || step === 0) {
+        contact.set(0);
+        return;
+      }
+      if (previousStep.get() < ALIASING_STEP) direction.set(Math.sign(step));
+      previousStep.set(Math.abs(step));
+      contact.set(computePegContact(endAngles, current, direction.get()));
+      if (findSegmentIndex(endAngles, current) !== findSegmentIndex(endAngles, previous)) {
+        // When a peg passes on every frame, the varying start keeps the flapper fluttering.
+        recoil.set(0.75 + 0.25 * Math.abs(Math.sin(current)));
+        recoil.set(withSpring(0, RECOIL_SPRING));
+      }
+    },
+    [endAngles, isMotionReduced],
+  );
+
+  return useDerivedValue(() => {
+    const deflection = contact.get() > 0 ? Math.max(contact.get(), recoil.get()) : recoil.get();
+    // The tip hangs below the pivot, so following a clockwise wheel is a counterclockwise turn.
+    return -direction.get() * deflection * MAX_DEFLECTION_ANGLE;
+  });
+}
