@@ -8,6 +8,7 @@ import { ConfirmProvider, PortalHost, ToastProvider } from './components';
 import { createStores, StoresContext, useDataState } from './data';
 import { ErrorBoundary } from './features/errors';
 import { LockProvider } from './features/lock';
+import { SpinProvider } from './features/spin';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type Services } from './services/Services';
@@ -32,14 +33,16 @@ function AppContent({ children }: Pick<AppProps, 'children'>): ReactNode {
         <NavigationRoot>
           <ActionSheetProvider>
             <ToastProvider>
-              <PortalHost>
-                <ConfirmProvider>
-                  <LockProvider>
-                    <RootNavigator />
-                    {children}
-                  </LockProvider>
-                </ConfirmProvider>
-              </PortalHost>
+              <SpinProvider>
+                <PortalHost>
+                  <ConfirmProvider>
+                    <LockProvider>
+                      <RootNavigator />
+                      {children}
+                    </LockProvider>
+                  </ConfirmProvider>
+                </PortalHost>
+              </SpinProvider>
             </ToastProvider>
           </ActionSheetProvider>
         </NavigationRoot>

@@ -1,0 +1,2 @@
+export { SpinProvider } from './SpinProvider';
+export { useTestSpin, type TestSpin } from './useTestSpin';

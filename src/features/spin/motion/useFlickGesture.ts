@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { getShortestDelta, normalizeAngle } from '../../../domain/angles';
+import { isFlick, type SpinStart } from '../../../domain/spinPlan';
+import { getAngularVelocity, getTouchAngle } from '../../../domain/touchGeometry';
+import { startCoasting, type WheelMotion } from './wheelMotion';
+
+const ACTIVATION_DISTANCE = 6;
+
+interface FlickHandlers {
+  onDragStart(): void;
+  onFlick(start: SpinStart): void;
+}
+
+/** Drags and flicks a wheel that fills a square of side `size`. Attach it to a view that stays still. */
+export function useFlickGesture(
+  motion: WheelMotion,
+  size: number,
+  { onDragStart, onFlick }: FlickHandlers,
+): PanGesture {
+  const lastTouchAngle = useSharedValue(0);
+
+  return useMemo(() => {
+    const { rotation, source } = motion;
+    const radius = size / 2;
+    return Gesture.Pan()
+      .withTestId('wheel-gesture')
+      .minDistance(ACTIVATION_DISTANCE)
+      .maxPointers(1)
+      .onStart(({ x, y }) => {
+        if (source.get() === 'spin') return;
+        source.set('gesture');
+        rotation.set(normalizeAngle(rotation.get()));
+        lastTouchAngle.set(getTouchAngle(x - radius, y - radius));
+        scheduleOnRN(onDragStart);
+      })
+      .onUpdate(({ x, y }) => {
+        if (source.get() !== 'gesture') return;
+        const touchAngle = getTouchAngle(x - radius, y - radius);
+        rotation.set(rotation.get() + getShortestDelta(lastTouchAngle.get(), touchAngle));
+        lastTouchAngle.set(touchAngle);
+      })
+      .onEnd(({ x, y, velocityX, velocityY }, isReleased) => {
+        if (source.get() !== 'gesture') return;
+        const touch = { x: x - radius, y: y - radius, velocityX, velocityY };
+        const velocity = isReleased ? getAngularVelocity(touch, radius) : 0;
+        if (!isFlick(velocity)) {
+          source.set('none');
+          return;
+        }
+        scheduleOnRN(onFlick, { angle: rotation.get(), velocity });
+        startCoasting(motion, velocity);
+      });
+  }, [motion, size, lastTouchAngle, onDragStart, onFlick]);
+}
