@@ -25,8 +25,8 @@ export function useTicks(
       const index = findSegmentIndex(endAngles, angle);
       if (index === pointerIndex.get()) return;
       if (source.get() !== 'none') {
-        const now = performance.now();
-        if (now - lastTickTime.get() < MIN_TICK_INTERVAL_MS) return;
+        const now = Date.now();
+        if (Math.abs(now - lastTickTime.get()) < MIN_TICK_INTERVAL_MS) return;
         lastTickTime.set(now);
         scheduleOnRN(playCue, 'tick');
       }
