@@ -7,18 +7,21 @@ import { getInitialRotation, type Segment } from '../../domain/segments';
 import type { WheelStyle } from '../../domain/wheelContent';
 import { getLabelColor, useTheme } from '../../theme';
 import { FaceShading } from './body/FaceShading';
+import { MiniatureContext } from './body/MiniatureContext';
 import { BODY_EXTENT, SVG_BODIES } from './body/svgBodies';
 import { createWedges } from './face/faceColors';
 import { getArc, getLabelRadii, getMiddleAngle, getMinFontSize } from './face/faceGeometry';
 import { fitIcon } from './face/fitLabel';
 import { LabelIcon } from './face/LabelIcon';
 import { Wedges } from './face/Wedges';
-import { Blade, PIVOT_RADIUS } from './pointer/pointerParts';
+import { Blade, Bracket, PIVOT_RADIUS } from './pointer/pointerParts';
 import { getScale, STYLE_SPECS } from './styleSpecs';
 import { layerStyles, SvgLayer } from './SvgLayer';
 
 /** Icons stand alone in a thumbnail, so they are larger than beside a label. */
-const MAX_ICON_SIZE = 26;
+const MAX_ICON_SIZE = 22;
+/** In points. */
+const MAX_MINIATURE_SIZE = 100;
 
 interface WheelThumbnailProps {
   size: number;
@@ -37,6 +40,7 @@ export const WheelThumbnail = memo(function WheelThumbnail({
   const spec = STYLE_SPECS[wheelStyle];
   const Body = SVG_BODIES[wheelStyle];
   const scale = getScale(size);
+  const isMiniature = size <= MAX_MINIATURE_SIZE;
   const wedges = createWedges(segments, spec, useTheme());
   const rotation = getInitialRotation(segments);
   const { outerRadius } = getLabelRadii(segments.length, spec);
@@ -72,10 +76,13 @@ export const WheelThumbnail = memo(function WheelThumbnail({
             <G transform={`rotate(${rotation})`}>
               <Wedges wedges={wedges} spec={spec} />
             </G>
-            <FaceShading spec={spec} />
-            <Body />
+            {!isMiniature && <FaceShading spec={spec} />}
+            <MiniatureContext value={isMiniature}>
+              <Body />
+            </MiniatureContext>
             <G transform={`translate(0 ${-PIVOT_RADIUS})`}>
               <Blade spec={spec} />
+              {!isMiniature && <Bracket spec={spec} />}
             </G>
           </SvgLayer>
           {icons}

@@ -7,6 +7,7 @@ export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
 export const INK = '#2B160F';
 export const PAPER = '#FBEBC8';
+export const GILT = '#E9B44C';
 
 export type TrimKind = 'beads' | 'stripes' | 'tubes' | 'rope' | 'ruler' | 'sprinkles' | 'dial';
 
@@ -21,6 +22,7 @@ export interface Finish {
   paint: string;
   pointer: string;
   bulb: string;
+  glow: string;
   trim: TrimKind;
   /** Path data of the hub's emblem, within a radius of 6 units. */
   emblemPath: string;
@@ -37,6 +39,7 @@ const DEFINITIONS: Record<BackdropKind, FinishDefinition> = {
     paint: '#4A2FB8',
     pointer: '#E5295C',
     bulb: '#FFD98A',
+    glow: '#FFB85C',
     trim: 'beads',
     emblemPath: createSparklePath(6.4),
     emblemColor: '#FBE7A8',
@@ -48,6 +51,7 @@ const DEFINITIONS: Record<BackdropKind, FinishDefinition> = {
     paint: '#C9262C',
     pointer: '#FFC21F',
     bulb: '#FFDD8F',
+    glow: '#FF9A2E',
     trim: 'stripes',
     emblemPath: createStarPath(5, 6.2, 2.6),
     emblemColor: '#FFF1D6',
@@ -59,6 +63,7 @@ const DEFINITIONS: Record<BackdropKind, FinishDefinition> = {
     paint: '#C2189B',
     pointer: '#E6FF4A',
     bulb: '#4DF7E8',
+    glow: '#D53BFF',
     trim: 'tubes',
     emblemPath: 'M1.8 -6.2L-3.9 1H-0.6L-1.8 6.2L3.9 -1.3H0.6Z',
     emblemColor: '#7DFFF3',
@@ -70,6 +75,7 @@ const DEFINITIONS: Record<BackdropKind, FinishDefinition> = {
     paint: '#0B7285',
     pointer: '#FF7A57',
     bulb: '#B5FFF0',
+    glow: '#4FE3D0',
     trim: 'rope',
     emblemPath:
       'M0 -6.2C1.6 -3.4 4.2 -1.2 4.2 1.5A4.2 4.2 0 0 1 -4.2 1.5C-4.2 -1.2 -1.6 -3.4 0 -6.2Z',
@@ -82,17 +88,19 @@ const DEFINITIONS: Record<BackdropKind, FinishDefinition> = {
     paint: '#2F7A58',
     pointer: '#E8503F',
     bulb: '#FFEFA6',
+    glow: '#C4E3B0',
     trim: 'ruler',
     emblemPath: createStarPath(5, 6, 3.1),
     emblemColor: '#FBE577',
   },
   softDots: {
-    metalShadow: '#CF7F97',
+    metalShadow: '#BE6683',
     gloss: 0.6,
     enamel: '#E8588A',
     paint: '#EE6A93',
     pointer: '#C91E5E',
     bulb: '#FFF0C2',
+    glow: '#FF6F9C',
     trim: 'sprinkles',
     emblemPath: 'M0 5.2C-8.6 -0.6 -3.8 -7.4 0 -2.6C3.8 -7.4 8.6 -0.6 0 5.2Z',
     emblemColor: WHITE,
@@ -104,6 +112,7 @@ const DEFINITIONS: Record<BackdropKind, FinishDefinition> = {
     paint: '#1F4FE0',
     pointer: '#FF4A2B',
     bulb: '#EAF2FF',
+    glow: '#4D7BFF',
     trim: 'dial',
     emblemPath: createCirclePath(3.2),
     emblemColor: WHITE,

@@ -14,11 +14,12 @@ export const WHEEL_STYLE_NAMES: Record<WheelStyle, string> = {
 export const HALF_SIZE = 100;
 export const BODY_RADIUS = 95;
 /** How far the pointer's tip reaches into the face. */
-export const POINTER_OVERLAP = 7;
+export const POINTER_OVERLAP = 7.5;
 
 export const DELUXE_TILT_ANGLE = 22;
 /** Thickness of the Deluxe body behind the face. */
 export const DELUXE_DEPTH = 25;
+export const DELUXE_GEM_COUNT = 12;
 
 export interface StyleSpec {
   faceRadius: number;

@@ -10,25 +10,31 @@ import {
   toRadians,
 } from '../../../components/backdrop';
 import { useFinish, WHITE } from '../finishes';
-import { BODY_RADIUS, DELUXE_DEPTH, DELUXE_TILT_ANGLE, STYLE_SPECS } from '../styleSpecs';
+import {
+  BODY_RADIUS,
+  DELUXE_DEPTH,
+  DELUXE_GEM_COUNT,
+  DELUXE_TILT_ANGLE,
+  STYLE_SPECS,
+} from '../styleSpecs';
 import { ChannelRim } from './ChannelRim';
 import { MetalRing } from './MetalRing';
 
 const { faceRadius, hubRadius } = STYLE_SPECS.deluxe3d;
-/** Height of the visible side wall, before the parent's vertical scale. */
-const WALL_HEIGHT = DELUXE_DEPTH * Math.tan(toRadians(DELUXE_TILT_ANGLE));
+/** Height of the visible side wall, before the tilt. It is short enough for the GL body to cover. */
+const WALL_HEIGHT = (DELUXE_DEPTH - 5) * Math.tan(toRadians(DELUXE_TILT_ANGLE));
 const WALL_PATH = [
   `M${-BODY_RADIUS} 0v${WALL_HEIGHT}`,
   `a${BODY_RADIUS} ${BODY_RADIUS} 0 0 0 ${2 * BODY_RADIUS} 0v${-WALL_HEIGHT}h-1`,
   `A${BODY_RADIUS - 1} ${BODY_RADIUS - 1} 0 0 1 ${1 - BODY_RADIUS} 0Z`,
 ].join('');
-const GEM_PATH = distributeAngles(24, 7.5)
-  .map((angle) => createStarPath(4, 2.6, 1.7, getPolarPoint((faceRadius + BODY_RADIUS) / 2, angle)))
+const GEM_PATH = distributeAngles(DELUXE_GEM_COUNT, 180 / DELUXE_GEM_COUNT)
+  .map((angle) => createStarPath(4, 3.4, 3.4, getPolarPoint((faceRadius + BODY_RADIUS) / 2, angle)))
   .join('');
 
-/** The Deluxe body in SVG, for thumbnails and until a GL context has drawn. */
+/** The Deluxe body in SVG, for thumbnails and for a device without a GL context. */
 export function DeluxeBody(): ReactNode {
-  const { metal } = useFinish();
+  const { metal, pointer } = useFinish();
   const domeRadius = hubRadius - 2.5;
   return (
     <>
@@ -49,7 +55,7 @@ export function DeluxeBody(): ReactNode {
         }}
       />
       <ChannelRim innerRadius={faceRadius} outerRadius={BODY_RADIUS} edgeWidth={5} />
-      <Path d={GEM_PATH} fill={metal.highlight} />
+      <Path d={GEM_PATH} fill={pointer} stroke={metal.light} strokeWidth={0.9} />
       <MetalRing innerRadius={domeRadius - 1} outerRadius={hubRadius} />
       <GradientPath
         d={createCirclePath(domeRadius, { x: 0, y: -1 })}
@@ -63,6 +69,12 @@ export function DeluxeBody(): ReactNode {
             [1, metal.shadow],
           ],
         }}
+      />
+      <Path
+        d={createStarPath(4, 5, 5, { x: 0, y: -3 })}
+        fill={pointer}
+        stroke={metal.light}
+        strokeWidth={0.9}
       />
     </>
   );

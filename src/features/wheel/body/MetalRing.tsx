@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 
 import {
   createCirclePath,
@@ -9,6 +9,7 @@ import {
 } from '../../../components/backdrop';
 import { useFinish } from '../finishes';
 import type { RingRadii } from '../types';
+import { MiniatureContext } from './MiniatureContext';
 
 /** Returns a gradient across a disc of `radius`, from the light at its top left to its bottom right. */
 export function createDiagonalGradient(radius: number, stops: readonly GradientStop[]): Gradient {
@@ -19,29 +20,21 @@ export function createDiagonalGradient(radius: number, stops: readonly GradientS
   };
 }
 
-/** A polished ring with a rounded profile and a bevel on each edge. */
-export function MetalRing({ innerRadius, outerRadius }: RingRadii): ReactNode {
+/** Returns the radius at `fraction` of the way from the ring's inner edge to its outer edge. */
+export function getRadiusAt({ innerRadius, outerRadius }: RingRadii, fraction: number): number {
+  return innerRadius + (outerRadius - innerRadius) * fraction;
+}
+
+/** Shades a ring as a rounded profile with a bevel on each edge. */
+function RingRelief(ring: RingRadii): ReactNode {
+  const { innerRadius, outerRadius } = ring;
   const { metal, gloss } = useFinish();
   const width = outerRadius - innerRadius;
   const path = createCirclePath(innerRadius + width / 2);
   const bevelWidth = Math.min(0.7, width * 0.16);
-  const getOffset = (fraction: number): number => (innerRadius + width * fraction) / outerRadius;
+  const getOffset = (fraction: number): number => getRadiusAt(ring, fraction) / outerRadius;
   return (
     <>
-      <GradientPath
-        d={path}
-        strokeWidth={width}
-        gradient={createDiagonalGradient(outerRadius, [
-          [0, metal.highlight],
-          [0.1, metal.light],
-          [0.3, metal.dark],
-          [0.46, metal.light],
-          [0.52, metal.mid],
-          [0.72, metal.dark],
-          [0.9, metal.mid],
-          [1, metal.light],
-        ])}
-      />
       <GradientPath
         d={path}
         strokeWidth={width}
@@ -77,6 +70,31 @@ export function MetalRing({ innerRadius, outerRadius }: RingRadii): ReactNode {
           [1, metal.highlight],
         ])}
       />
+    </>
+  );
+}
+
+export function MetalRing({ innerRadius, outerRadius }: RingRadii): ReactNode {
+  const { metal } = useFinish();
+  const isMiniature = useContext(MiniatureContext);
+  return (
+    <>
+      <GradientPath
+        d={createCirclePath((innerRadius + outerRadius) / 2)}
+        strokeWidth={outerRadius - innerRadius}
+        gradient={createDiagonalGradient(outerRadius, [
+          [0, metal.highlight],
+          [0.1, metal.light],
+          [0.3, metal.dark],
+          [0.46, metal.light],
+          [0.52, metal.mid],
+          [0.72, metal.dark],
+          [0.9, metal.mid],
+          [1, metal.light],
+        ])}
+      />
+
+      {!isMiniature && <RingRelief innerRadius={innerRadius} outerRadius={outerRadius} />}
     </>
   );
 }

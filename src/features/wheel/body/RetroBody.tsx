@@ -8,14 +8,15 @@ import {
   distributeAngles,
   getPolarPoint,
   GradientPath,
+  type Point,
 } from '../../../components/backdrop';
 import { mixColors } from '../../../theme';
-import { INK, PAPER, useFinish } from '../finishes';
+import { GILT, INK, PAPER, useFinish } from '../finishes';
 import { STYLE_SPECS } from '../styleSpecs';
 import { createDiagonalGradient } from './MetalRing';
 
 const { faceRadius, hubRadius } = STYLE_SPECS.retro;
-const GILT = '#E9B44C';
+
 const BAND_OUTER_RADIUS = 89;
 const BAND_RADIUS = (faceRadius + BAND_OUTER_RADIUS) / 2;
 const SCALLOP_COUNT = 32;
@@ -35,7 +36,7 @@ function createOnCircle(
   count: number,
   startAngle: number,
   radius: number,
-  createShape: (center: { x: number; y: number }) => string,
+  createShape: (center: Point) => string,
 ): string {
   return distributeAngles(count, startAngle)
     .map((angle) => createShape(getPolarPoint(radius, angle)))
@@ -91,8 +92,8 @@ export function RetroBody(): ReactNode {
         d={bandPath}
         strokeWidth={bandWidth - 3}
         gradient={createDiagonalGradient(BAND_RADIUS, [
-          [0, mixColors(paint, INK, 0.25)],
-          [1, mixColors(paint, INK, 0.55)],
+          [0, mixColors(paint, INK, 0.08)],
+          [1, mixColors(paint, INK, 0.36)],
         ])}
       />
       <Path d={stars + dots} fill={PAPER} />

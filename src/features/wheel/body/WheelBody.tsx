@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { WheelStyle } from '../../../domain/wheelContent';
 import { GlBody } from '../deluxe/GlBody';
@@ -13,19 +13,14 @@ import { BODY_EXTENT, SVG_BODIES } from './svgBodies';
 interface BodyDrawingProps {
   wheelStyle: WheelStyle;
   scale: number;
-  showsBody: boolean;
 }
 
-const BodyDrawing = memo(function BodyDrawing({
-  wheelStyle,
-  scale,
-  showsBody,
-}: BodyDrawingProps): ReactNode {
+const BodyDrawing = memo(function BodyDrawing({ wheelStyle, scale }: BodyDrawingProps): ReactNode {
   const Body = SVG_BODIES[wheelStyle];
   return (
     <SvgLayer scale={scale} extent={BODY_EXTENT}>
       <FaceShading spec={STYLE_SPECS[wheelStyle]} />
-      {showsBody && <Body />}
+      <Body />
     </SvgLayer>
   );
 });
@@ -36,21 +31,18 @@ interface WheelBodyProps {
   phase: WheelPhase;
 }
 
-/** The parts above the face that do not turn. */
+/**
+ * The parts above the face that do not turn. The GL body covers the SVG body, which therefore shows
+ * whenever there is no context: before the first frame, after a failure, or while Android recreates it.
+ */
 export function WheelBody({ wheelStyle, scale, phase }: WheelBodyProps): ReactNode {
-  const [isGlDrawn, setIsGlDrawn] = useState(false);
   return (
     <>
-      <BodyDrawing wheelStyle={wheelStyle} scale={scale} showsBody={!isGlDrawn} />
+      <BodyDrawing wheelStyle={wheelStyle} scale={scale} />
       {wheelStyle === 'deluxe3d' && (
         <GlErrorBoundary>
           {/* A native context keeps the size that it was created with. */}
-          <GlBody
-            key={scale}
-            scale={scale}
-            isSpinning={phase === 'spinning'}
-            onDrawnChange={setIsGlDrawn}
-          />
+          <GlBody key={scale} scale={scale} isSpinning={phase === 'spinning'} />
         </GlErrorBoundary>
       )}
       {wheelStyle === 'pegboard' && <BulbLights scale={scale} phase={phase} />}

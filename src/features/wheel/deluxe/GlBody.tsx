@@ -17,11 +17,9 @@ function loadRendererModule(): typeof RendererModule {
 interface GlBodyProps {
   scale: number;
   isSpinning: boolean;
-  /** Called with true after the first frame, and with false when the view no longer shows one. */
-  onDrawnChange: (isDrawn: boolean) => void;
 }
 
-export function GlBody({ scale, isSpinning, onDrawnChange }: GlBodyProps): ReactNode {
+export function GlBody({ scale, isSpinning }: GlBodyProps): ReactNode {
   const finish = useFinish();
   const isMotionReduced = useReducedMotion();
   const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
@@ -35,11 +33,8 @@ export function GlBody({ scale, isSpinning, onDrawnChange }: GlBodyProps): React
     if (!gl) return;
     const renderer = loadRendererModule().createBodyRenderer(gl);
     rendererRef.current = renderer;
-    return () => {
-      renderer.dispose();
-      onDrawnChange(false);
-    };
-  }, [gl, onDrawnChange]);
+    return renderer.dispose;
+  }, [gl]);
 
   // Draws one frame after each change, and continues only while the highlight moves.
   useEffect(() => {
@@ -53,12 +48,12 @@ export function GlBody({ scale, isSpinning, onDrawnChange }: GlBodyProps): React
       );
       highlightRef.current = highlight;
       rendererRef.current?.render(finish, highlight.angle);
-      if (previousTime === null) onDrawnChange(true);
+
       previousTime = time;
       if (isDriven || highlight.speed > 0) frameId = requestAnimationFrame(drawFrame);
     });
     return () => cancelAnimationFrame(frameId);
-  }, [finish, gl, hasLayout, isDriven, onDrawnChange]);
+  }, [finish, gl, hasLayout, isDriven]);
 
   const side = 2 * BODY_EXTENT * scale;
   return (

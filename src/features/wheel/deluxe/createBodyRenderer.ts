@@ -2,6 +2,7 @@ import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { Mesh, OrthographicCamera, Scene, WebGLRenderer, type BufferGeometry } from 'three';
 
 import { toRadians } from '../../../components/backdrop';
+import { mixColors } from '../../../theme';
 import { BODY_EXTENT } from '../body/svgBodies';
 import { BLACK, WHITE, type Finish } from '../finishes';
 import { DELUXE_TILT_ANGLE, STYLE_SPECS } from '../styleSpecs';
@@ -25,25 +26,25 @@ const PART_DEFINITIONS: readonly PartDefinition[] = [
     getSurface: ({ metal, gloss }) => ({
       shadowColor: metal.shadow,
       darkColor: metal.dark,
-      lightColor: metal.light,
+      lightColor: mixColors(metal.light, metal.highlight, 0.6),
       gloss: Math.max(gloss, 0.6),
     }),
   },
   {
     createGeometry: createEnamelGeometry,
-    getSurface: ({ enamel, paint }) => ({
-      shadowColor: BLACK,
+    getSurface: ({ enamel }) => ({
+      shadowColor: mixColors(enamel, BLACK, 0.5),
       darkColor: enamel,
-      lightColor: paint,
+      lightColor: mixColors(enamel, WHITE, 0.12),
       gloss: 0.3,
     }),
   },
   {
     createGeometry: createGemGeometry,
-    getSurface: ({ enamel, bulb }) => ({
-      shadowColor: enamel,
-      darkColor: bulb,
-      lightColor: WHITE,
+    getSurface: ({ pointer }) => ({
+      shadowColor: mixColors(pointer, BLACK, 0.6),
+      darkColor: pointer,
+      lightColor: mixColors(pointer, WHITE, 0.5),
       gloss: 1,
     }),
   },

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { createCirclePath, GradientPath, ORIGIN } from '../../../components/backdrop';
 import { useTheme } from '../../../theme';
-import { BLACK } from '../finishes';
+import { BLACK, useFinish } from '../finishes';
 import { SvgLayer } from '../SvgLayer';
 import type { WheelPhase } from '../types';
 import { FadeLayer } from './FadeLayer';
@@ -15,21 +15,20 @@ const DOWNSAMPLING = 3;
 const OPACITIES: Record<WheelPhase, number> = { idle: 0.45, spinning: 0.85, revealed: 1 };
 
 const Halo = memo(function Halo({ scale }: { scale: number }): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { glow } = useFinish();
   return (
     <SvgLayer scale={scale} extent={GLOW_RADIUS} downsampling={DOWNSAMPLING}>
       <GradientPath
         d={createCirclePath(GLOW_RADIUS)}
-        opacity={scheme === 'dark' ? 1 : 0.5}
         gradient={{
           center: ORIGIN,
           radius: GLOW_RADIUS,
           stops: [
-            [0.68, colors.accent, 0.55],
-            [0.76, colors.accent, 0.24],
-            [0.84, colors.accent, 0.09],
-            [0.92, colors.accent, 0.025],
-            [1, colors.accent, 0],
+            [0.68, glow, 0.55],
+            [0.76, glow, 0.24],
+            [0.84, glow, 0.09],
+            [0.92, glow, 0.025],
+            [1, glow, 0],
           ],
         }}
       />

@@ -59,7 +59,7 @@ const BlurDisc = memo(function BlurDisc({ wedges, faceRadius, scale }: BlurDiscP
             d={streaks.join('')}
             fill="none"
             stroke={mixColors(streakColor, WHITE, 0.3)}
-            strokeOpacity={0.34}
+            strokeOpacity={0.5}
             strokeWidth={0.6 + 1.4 * getNoise(colorIndex, 20)}
             strokeLinecap="round"
           />
@@ -89,7 +89,6 @@ export function SpeedFade({ rotation, isSpinning, ...discProps }: SpeedFadeProps
       sampleTime.set(time);
       opacity.set(computeFadeOpacity(speed.get()));
     },
-    [isSpinning],
   );
 
   return (

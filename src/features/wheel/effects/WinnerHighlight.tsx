@@ -1,4 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { createSectorPath, GradientPath, ORIGIN } from '../../../components/backdrop';
@@ -7,11 +8,14 @@ import { useTheme } from '../../../theme';
 import type { Wedge } from '../face/faceColors';
 import { getArc } from '../face/faceGeometry';
 import { RIM_UNDERLAP } from '../face/Wedges';
-import { WHITE } from '../finishes';
+import { useFinish, WHITE } from '../finishes';
 import { SvgLayer } from '../SvgLayer';
 import { FadeLayer } from './FadeLayer';
 import { useFade } from './useFade';
 import { useWinPulse } from './useWinPulse';
+
+/** Lifts a dark winner above the dimmed wedges once the pulse has ended. */
+const RESTING_SHEEN = 0.3;
 
 interface DrawingProps {
   wedge: Wedge;
@@ -21,6 +25,7 @@ interface DrawingProps {
 
 const Spotlight = memo(function Spotlight({ wedge, faceRadius, scale }: DrawingProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const { glow } = useFinish();
   const radius = faceRadius + RIM_UNDERLAP;
   const arc = getArc(wedge);
   const outline = createSectorPath(faceRadius - 0.6, wedge.startAngle, wedge.endAngle);
@@ -36,18 +41,8 @@ const Spotlight = memo(function Spotlight({ wedge, faceRadius, scale }: DrawingP
           fillOpacity={scheme === 'dark' ? 0.66 : 0.7}
         />
       )}
-      <Path
-        {...outlineProps}
-        stroke={colors.accent}
-        strokeOpacity={0.14}
-        strokeWidth={outlineWidth * 5}
-      />
-      <Path
-        {...outlineProps}
-        stroke={colors.accent}
-        strokeOpacity={0.3}
-        strokeWidth={outlineWidth * 2.6}
-      />
+      <Path {...outlineProps} stroke={glow} strokeOpacity={0.14} strokeWidth={outlineWidth * 5} />
+      <Path {...outlineProps} stroke={glow} strokeOpacity={0.3} strokeWidth={outlineWidth * 2.6} />
       <Path
         {...outlineProps}
         stroke={scheme === 'dark' ? WHITE : colors.accent}
@@ -88,12 +83,15 @@ export function WinnerHighlight({ winner, ...drawingProps }: WinnerHighlightProp
   if (winner && winner !== wedge) setWedge(winner);
   const opacity = useFade(winner ? 1 : 0);
   const pulse = useWinPulse(winner !== null);
+  const sheenOpacity = useDerivedValue(() => Math.max(pulse.get(), RESTING_SHEEN * opacity.get()));
   return (
     <>
       <FadeLayer opacity={opacity}>
         {wedge && <Spotlight wedge={wedge} {...drawingProps} />}
       </FadeLayer>
-      <FadeLayer opacity={pulse}>{wedge && <Sheen wedge={wedge} {...drawingProps} />}</FadeLayer>
+      <FadeLayer opacity={sheenOpacity}>
+        {wedge && <Sheen wedge={wedge} {...drawingProps} />}
+      </FadeLayer>
     </>
   );
 }

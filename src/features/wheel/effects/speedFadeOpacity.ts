@@ -1,7 +1,7 @@
 /** In degrees per second. Labels are unreadable well before the fade is strong. */
 const FADE_START_SPEED = 200;
 const FADE_FULL_SPEED = 1000;
-const MAX_OPACITY = 0.85;
+const MAX_OPACITY = 0.8;
 /** Rounding to steps too small to see skips the view update on most frames. */
 const OPACITY_STEP = 0.025;
 const SMOOTHING_TIME_MS = 110;

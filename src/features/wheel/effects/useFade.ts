@@ -1,14 +1,19 @@
 import { useEffect } from 'react';
-import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { useTheme } from '../../../theme';
 
-/** Returns a value that starts at `target` and eases to it whenever it changes. */
+/** Returns an opacity that eases to each new `target`. A fade is not motion, so it is never reduced. */
 export function useFade(target: number): SharedValue<number> {
   const { animation } = useTheme();
   const value = useSharedValue(target);
   useEffect(() => {
-    value.set(withTiming(target, { duration: animation.slowMs }));
+    value.set(withTiming(target, { duration: animation.slowMs, reduceMotion: ReduceMotion.Never }));
   }, [animation, target, value]);
   return value;
 }

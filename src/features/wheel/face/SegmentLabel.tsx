@@ -9,6 +9,9 @@ import { getMinFontSize } from './faceGeometry';
 import { fitLabel } from './fitLabel';
 import { LabelIcon } from './LabelIcon';
 
+/** Widens a line's box, so that pixel rounding of the font size cannot cause an ellipsis. */
+const BOX_TOLERANCE = 1.15;
+
 interface SegmentLabelProps extends RingRadii {
   name: string;
   icon: string | null;
@@ -49,7 +52,7 @@ export const SegmentLabel = memo(function SegmentLabel({
             {
               color,
               fontSize: text.fontSize * scale,
-              width: line.boxWidth * scale,
+              width: line.width * scale * (line.isTruncated ? 1 : BOX_TOLERANCE),
               transform: [
                 { rotate: `${angle - 90}deg` },
                 { translateX: line.centerRadius * scale },

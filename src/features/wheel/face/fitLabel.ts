@@ -1,4 +1,4 @@
-// A label reads along the middle of its segment, from the hub outward, and ends at `outerRadius`.
+// A label reads along the middle of its segment, from the hub outward.
 // Lengths are in wheel units.
 
 import { toRadians } from '../../../components/backdrop';
@@ -9,8 +9,9 @@ import { measureLineHeight, measureTextWidth } from './measureText';
 const MIN_WRAP_GAIN = 1.15;
 /** Room for a couple of characters and the ellipsis. */
 const MIN_TRUNCATED_WIDTH_EM = 2.4;
-/** Widens a line's box, so that pixel rounding of the font size cannot cause an ellipsis. */
-const BOX_TOLERANCE = 1.15;
+
+/** From this arc, a label is centered between hub and rim instead of ending at the rim. */
+const MIN_CENTERED_ARC = 90;
 const MAX_ICON_SIZE = 15;
 /** The segment's width at an icon, and the gap after the icon, as multiples of its size. */
 const ICON_CLEARANCE = 1.4;
@@ -28,8 +29,9 @@ export interface LabelInput extends RingRadii {
 
 export interface LabelLine {
   text: string;
-  /** Width of the text box. The platform ends a longer text with an ellipsis. */
-  boxWidth: number;
+  /** The visible width. The platform ends a truncated line with an ellipsis at this width. */
+  width: number;
+  isTruncated: boolean;
   centerRadius: number;
   /** Distance from the middle of the segment, positive toward its end angle. */
   offset: number;
@@ -50,9 +52,9 @@ function getClearanceRatio(arc: number): number {
   return arc >= 180 ? 0 : 0.5 / Math.tan(toRadians(arc / 2));
 }
 
-/** Wide segments take larger text: 8.5 units up to 45°, rising to 16 at 180°. */
+/** Wide segments take larger text: 8.5 units up to 45°, rising to 21 at 180°. */
 function getMaxFontSize(arc: number): number {
-  return 8.5 + (7.5 * Math.min(Math.max(arc - 45, 0), 135)) / 135;
+  return 8.5 + (12.5 * Math.min(Math.max(arc - 45, 0), 135)) / 135;
 }
 
 /** Splits at the opportunity that gives the narrowest two lines. Returns null without one. */
@@ -97,12 +99,13 @@ function layOutLines(lines: readonly string[], input: LabelInput): TextLayout | 
   return {
     fontSize,
     lines: lines.map((text, index) => {
-      const width = fontSize * measureTextWidth(text, font);
-      const isTruncated = isTooLong && width > maxWidth;
+      const fullWidth = fontSize * measureTextWidth(text, font);
+      const width = Math.min(fullWidth, maxWidth);
       return {
         text,
-        boxWidth: isTruncated ? maxWidth : width * BOX_TOLERANCE,
-        centerRadius: outerRadius - (isTruncated ? maxWidth : width) / 2,
+        width,
+        isTruncated: isTooLong && fullWidth > maxWidth,
+        centerRadius: outerRadius - width / 2,
         offset: (index - (lines.length - 1) / 2) * lineHeight,
       };
     }),
@@ -111,7 +114,7 @@ function layOutLines(lines: readonly string[], input: LabelInput): TextLayout | 
 
 /** Returns the visible length of a layout in ems, to compare two truncated layouts. */
 function getVisibleWidth(layout: TextLayout | null): number {
-  return layout?.lines.reduce((sum, line) => sum + line.boxWidth / layout.fontSize, 0) ?? 0;
+  return layout?.lines.reduce((sum, line) => sum + line.width / layout.fontSize, 0) ?? 0;
 }
 
 function fitText(input: LabelInput): TextLayout | null {
@@ -143,8 +146,8 @@ export function fitIcon({ arc, outerRadius, minSize, maxSize }: IconInput): Labe
   return size < minSize ? null : { size, centerRadius: outerRadius - size / 2 };
 }
 
-/** Fits one label, independently of the others. The name takes priority over the icon. */
-export function fitLabel(input: LabelInput): LabelLayout {
+/** The name takes priority: the icon is dropped if it leaves no room for text. */
+function fitAtRim(input: LabelInput): LabelLayout {
   const maxSize = Math.min(MAX_ICON_SIZE, getMaxFontSize(input.arc) * 1.3);
   const icon = input.hasIcon ? fitIcon({ ...input, minSize: input.minFontSize, maxSize }) : null;
   if (!icon) return { text: fitText(input), icon };
@@ -154,4 +157,23 @@ export function fitLabel(input: LabelInput): LabelLayout {
   if (text) return { text, icon };
   const textWithoutIcon = fitText(input);
   return { text: textWithoutIcon, icon: textWithoutIcon ? null : icon };
+}
+
+/** Fits one label, independently of the others. */
+export function fitLabel(input: LabelInput): LabelLayout {
+  const layout = fitAtRim(input);
+  if (input.arc < MIN_CENTERED_ARC || !layout.text) return layout;
+
+  const { fontSize, lines } = layout.text;
+  const texts = lines.map(({ text }) => text);
+  const minRadius = Math.max(input.innerRadius, fontSize * getBlockClearance(texts, input.arc));
+  const startRadius = Math.min(...lines.map((line) => line.centerRadius - line.width / 2));
+  const shift = (startRadius - minRadius) / 2;
+  return {
+    text: {
+      fontSize,
+      lines: lines.map((line) => ({ ...line, centerRadius: line.centerRadius - shift })),
+    },
+    icon: layout.icon && { ...layout.icon, centerRadius: layout.icon.centerRadius - shift },
+  };
 }

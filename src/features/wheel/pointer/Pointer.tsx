@@ -33,16 +33,16 @@ export const Pointer = memo(function Pointer({
         { width: side, height: side, transform: [{ translateY: -PIVOT_RADIUS * scale }] },
       ]}
     >
-      <View style={layerStyles.stack}>
-        <SvgLayer scale={scale} extent={BRACKET_EXTENT}>
-          <Bracket spec={spec} />
-        </SvgLayer>
-      </View>
       <Animated.View style={[layerStyles.stack, bladeStyle]}>
         <SvgLayer scale={scale} extent={getBladeLength(spec) + 2}>
           <Blade spec={spec} />
         </SvgLayer>
       </Animated.View>
+      <View style={layerStyles.stack}>
+        <SvgLayer scale={scale} extent={BRACKET_EXTENT}>
+          <Bracket spec={spec} />
+        </SvgLayer>
+      </View>
     </View>
   );
 });

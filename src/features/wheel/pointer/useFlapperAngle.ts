@@ -44,7 +44,6 @@ export function useFlapperAngle(
         recoil.set(withSpring(0, RECOIL_SPRING));
       }
     },
-    [endAngles, isMotionReduced],
   );
 
   return useDerivedValue(() => {
