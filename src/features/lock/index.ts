@@ -1,1 +1,3 @@
-export { LockProvider, useRequestGrant } from './LockProvider';
+export { LockBanner } from './LockBanner';
+export { LockCountdown } from './LockCountdown';
+export { LockProvider, useRequestGrant, useToggleLock } from './LockProvider';

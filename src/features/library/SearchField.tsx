@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton, TextField } from '../../components';
+import { createStylesHook } from '../../theme';
+
+interface SearchFieldProps {
+  query: string;
+  onChange(query: string): void;
+}
+
+export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <TextField
+        label="Search wheels"
+        placeholder="Search wheels"
+        showsLabel={false}
+        icon="magnify"
+        value={query}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        disableFullscreenUI
+        containerStyle={styles.field}
+      />
+      {query !== '' && (
+        <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  field: { flex: 1 },
+}));

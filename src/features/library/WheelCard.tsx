@@ -1,0 +1,115 @@
+import { memo, useMemo, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { IconButton, Pill, Text, Touchable } from '../../components';
+import { computeSegments } from '../../domain/segments';
+import { formatCount } from '../../domain/text';
+import type { Wheel } from '../../domain/wheel';
+import { createStylesHook, MIN_TOUCH_SIZE } from '../../theme';
+import { LockCountdown } from '../lock';
+import { WheelTile } from '../themePicker';
+import type { OpenWheelMenu } from './useWheelMenu';
+import { listWheelStatuses } from './wheelSummary';
+
+interface WheelCardProps {
+  wheel: Wheel;
+  lastSpinLabel: string;
+  /** True puts the picture above the text, and false beside it. */
+  isStacked: boolean;
+  onOpen(wheelId: string): void;
+  onOpenMenu: OpenWheelMenu;
+}
+
+export const WheelCard = memo(function WheelCard({
+  wheel,
+  lastSpinLabel,
+  isStacked,
+  onOpen,
+  onOpenMenu,
+}: WheelCardProps): ReactNode {
+  const styles = useStyles();
+  const menuButtonRef = useRef<View>(null);
+  const segments = useMemo(() => computeSegments(wheel), [wheel]);
+  const optionCountLabel = formatCount(wheel.options.length, 'option');
+  const statuses = listWheelStatuses(wheel);
+  const labels = [
+    wheel.name,
+    optionCountLabel,
+    lastSpinLabel,
+    ...statuses.map(({ label }) => label),
+  ];
+
+  function openMenu(): void {
+    onOpenMenu(wheel, menuButtonRef.current);
+  }
+
+  const longPressGesture = Gesture.LongPress()
+    .withTestId(`long-press-${wheel.id}`)
+    .runOnJS(true)
+    .onStart(openMenu);
+
+  return (
+    <View style={styles.cell}>
+      <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+        <Touchable
+          aria-label={labels.join(', ')}
+          onPress={() => onOpen(wheel.id)}
+          style={[styles.card, !isStacked && styles.rowCard]}
+        >
+          <View style={[styles.picture, isStacked ? styles.topPicture : styles.sidePicture]}>
+            <WheelTile themeIndex={wheel.theme} segments={segments} wheelStyle={wheel.style} />
+          </View>
+          <View style={[styles.texts, !isStacked && styles.sideTexts]}>
+            <Text variant="heading" numberOfLines={2} style={styles.name}>
+              {wheel.name}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {optionCountLabel} · {lastSpinLabel}
+            </Text>
+            {statuses.length > 0 && (
+              <View style={styles.pills}>
+                {statuses.map((status) => (
+                  <Pill key={status.label} {...status} />
+                ))}
+                <LockCountdown wheel={wheel} />
+              </View>
+            )}
+          </View>
+        </Touchable>
+      </GestureDetector>
+      <IconButton
+        ref={menuButtonRef}
+        icon="dots-horizontal"
+        label={`More for ${wheel.name}`}
+        variant={isStacked ? 'filled' : 'plain'}
+        tone="muted"
+        onPress={openMenu}
+        style={[styles.menuButton, isStacked && styles.insetMenuButton]}
+      />
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
+  cell: { flex: 1 },
+  card: {
+    flexGrow: 1,
+    padding: 6,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadow.card,
+  },
+  rowCard: { flexDirection: 'row' },
+  picture: { overflow: 'hidden', borderRadius: radius.md },
+  topPicture: { aspectRatio: 1.25 },
+  sidePicture: { width: '31%', maxWidth: 112, minHeight: 104 },
+  texts: { gap: spacing.xxs, padding: 10 },
+  sideTexts: { flex: 1, justifyContent: 'center', paddingStart: 14, paddingEnd: spacing.xs },
+  name: { marginEnd: MIN_TOUCH_SIZE - spacing.md },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  menuButton: { position: 'absolute', top: spacing.xxs, end: spacing.xs },
+  insetMenuButton: { top: spacing.md, end: spacing.md },
+}));

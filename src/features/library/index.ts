@@ -1,0 +1,4 @@
+export { EmptyLibrary } from './EmptyLibrary';
+export { LibraryHeader, NewWheelFooter } from './LibraryActions';
+export { TemplateGallery } from './TemplateGallery';
+export { WheelList } from './WheelList';

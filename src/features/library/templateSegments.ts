@@ -1,0 +1,17 @@
+import { computeSegments, type Segment } from '../../domain/segments';
+import { createTemplateContent, type Template } from '../../domain/templates';
+import type { Theme } from '../../theme';
+
+/** Returns the segments of the wheel that `template` would create in `theme`. */
+export function computeTemplateSegments(template: Template, theme: Theme): Segment[] {
+  const content = createTemplateContent(template, theme);
+  return computeSegments({
+    ...content,
+    options: content.options.map((option, index) => ({
+      ...option,
+      id: String(index),
+      winCount: 0,
+      removed: false,
+    })),
+  });
+}
