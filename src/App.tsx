@@ -8,6 +8,7 @@ import { ConfirmProvider, PortalHost, ToastProvider } from './components';
 import { createStores, StoresContext, useDataState } from './data';
 import { ErrorBoundary } from './features/errors';
 import { LockProvider } from './features/lock';
+import { ExternalDisplayHost } from './features/presenter';
 import { SpinProvider } from './features/spin';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -42,6 +43,7 @@ function AppContent({ children }: Pick<AppProps, 'children'>): ReactNode {
                     </LockProvider>
                   </ConfirmProvider>
                 </PortalHost>
+                <ExternalDisplayHost />
               </SpinProvider>
             </ToastProvider>
           </ActionSheetProvider>

@@ -7,6 +7,7 @@ jest.mock('react-native-safe-area-context', () => {
 jest.mock('react-native-keyboard-controller', () => {
   return jest.requireActual('react-native-keyboard-controller/jest');
 });
+jest.mock('expo-network', () => ({ useNetworkState: jest.fn(() => ({ isConnected: true })) }));
 
 setUpTests();
 configureGlobal({ seed: 20270111 });

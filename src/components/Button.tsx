@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { createStylesHook, FONT_FAMILIES, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { getToneColor, Text } from './Text';
+import { COMPACT_FONT_SCALE, getToneColor, MAX_FONT_SCALE, Text, type TextProps } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANT_TONES = {
@@ -21,7 +21,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   size?: 'small' | 'medium' | 'large';
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
-  labelStyle?: StyleProp<TextStyle>;
+  labelProps?: TextProps;
 }
 
 export function Button({
@@ -32,7 +32,7 @@ export function Button({
   isBusy = false,
   disabled,
   style,
-  labelStyle,
+  labelProps,
   ...props
 }: ButtonProps): ReactNode {
   const theme = useTheme();
@@ -70,7 +70,9 @@ export function Button({
         variant="bodyStrong"
         tone={tone}
         centered
-        style={[styles.label, variant === 'primary' && styles.primaryLabel, labelStyle]}
+        maxFontSizeMultiplier={size === 'small' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        {...labelProps}
+        style={[styles.label, variant === 'primary' && styles.primaryLabel, labelProps?.style]}
       >
         {label}
       </Text>

@@ -20,7 +20,7 @@ export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Surface } from './Surface';
 export { Switch } from './Switch';
-export { COMPACT_FONT_SCALE, Text } from './Text';
+export { COMPACT_FONT_SCALE, Text, type TextProps } from './Text';
 export { FieldError, Input, TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useElementSize, type Size } from './useElementSize';

@@ -1,11 +1,29 @@
-import type { ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
 
-import { Screen, TabHeader } from '../components';
+import { Presenter, useExternalDisplay } from '../features/presenter';
+import type { StackProps } from '../navigation/routes';
+import { WheelScope } from './WheelScope';
 
-export function PresenterScreen(): ReactNode {
+/** The actions that the back gesture and Android's back button dispatch. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+export function PresenterScreen({ navigation, route }: StackProps<'Presenter'>): ReactNode {
+  const { wheelId } = route.params;
+  const isCasting = useExternalDisplay() !== null;
+  const exit = useCallback(() => navigation.popTo('Spin', { wheelId }), [navigation, wheelId]);
+
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+  });
+  // The display takes over the presentation, and the Spin screen becomes its remote.
+  useEffect(() => {
+    if (isCasting) exit();
+  }, [isCasting, exit]);
+
   return (
-    <Screen>
-      <TabHeader title="Presenter" />
-    </Screen>
+    <WheelScope wheelId={wheelId}>
+      {(wheel) => <Presenter wheel={wheel} onExit={exit} />}
+    </WheelScope>
   );
 }

@@ -1,11 +1,42 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { Screen, TabHeader } from '../components';
+import {
+  CastHelpSheet,
+  CastRemote,
+  useDisplayDisconnect,
+  useExternalDisplay,
+} from '../features/presenter';
+import { SpinStage, useActiveWheel, type WheelDestination } from '../features/spin';
+import type { StackProps } from '../navigation/routes';
+import { WheelScope } from './WheelScope';
 
-export function SpinScreen(): ReactNode {
+export function SpinScreen({ navigation, route }: StackProps<'Spin'>): ReactNode {
+  const { wheelId } = route.params;
+  const Content = useExternalDisplay() ? CastRemote : SpinStage;
+  const [isCastHelpOpen, setIsCastHelpOpen] = useState(false);
+  useActiveWheel(wheelId);
+  useDisplayDisconnect(() => {
+    if (navigation.isFocused()) navigation.navigate('Presenter', { wheelId });
+  });
+
+  function openScreen(destination: WheelDestination): void {
+    if (destination === 'Fairness') navigation.navigate(destination);
+    else navigation.navigate(destination, { wheelId });
+  }
+
   return (
-    <Screen>
-      <TabHeader title="Spin" />
-    </Screen>
+    <WheelScope wheelId={wheelId}>
+      {(wheel) => (
+        <>
+          <Content
+            wheel={wheel}
+            onBack={navigation.goBack}
+            onOpen={openScreen}
+            onShowCastHelp={() => setIsCastHelpOpen(true)}
+          />
+          <CastHelpSheet visible={isCastHelpOpen} onClose={() => setIsCastHelpOpen(false)} />
+        </>
+      )}
+    </WheelScope>
   );
 }

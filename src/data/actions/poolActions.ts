@@ -6,8 +6,8 @@ import type { LockGrant } from '../lockGuard';
 export interface PoolActions {
   /** Clears the wheel's wins and keeps its history. */
   resetPool(wheelId: string, grant?: LockGrant): Promise<void>;
-  /** Returns the wheel's latest win to the pool and marks its draw. Does nothing a second time. */
-  putBackLastWin(wheelId: string, grant?: LockGrant): Promise<void>;
+  /** Returns a win to the pool and marks its draw. Does nothing unless it is the latest win. */
+  putBackWin(wheelId: string, drawId: string, grant?: LockGrant): Promise<void>;
   setOptionEnabled(
     wheelId: string,
     optionId: string,
@@ -26,14 +26,14 @@ export function createPoolActions({
     resetPool: (wheelId, grant) =>
       runProtectedChange(wheelId, grant, (wheel) => wheels.write(clearWins(wheel))),
 
-    putBackLastWin: (wheelId, grant) =>
+    putBackWin: (wheelId, drawId, grant) =>
       runProtectedChange(wheelId, grant, async ({ lastWin, lastDrawId }) => {
-        if (!lastWin || !lastDrawId) return;
+        if (!lastWin || lastDrawId !== drawId) return;
         await journal.begin({
           type: 'putBack',
           id: crypto.createId(),
           wheelId,
-          drawId: lastDrawId,
+          drawId,
           pageNumber: lastWin.pageNumber,
           returnedAt: getTimestamp(),
         });

@@ -1,2 +1,17 @@
+export { ActiveWheel, FlickableWheel } from './components/ActiveWheel';
+export { Entrance } from './components/Entrance';
+export { FittedName } from './components/FittedName';
+export { Readout } from './components/Readout';
+export { SpinButton } from './components/SpinButton';
+export { StageScreen, type Frame } from './components/StageScreen';
+export { WinnerCard } from './components/WinnerCard';
+export { describePool, EMPTY_POOL_MESSAGE } from './pool/describePool';
+export { PoolSheet } from './pool/PoolSheet';
+export { usePoolActions } from './pool/usePoolActions';
 export { SpinProvider } from './SpinProvider';
+export { computeSpinLayout } from './spinLayout';
+export { SpinStage, type SpinStageProps } from './SpinStage';
+export { useActiveWheel } from './useActiveWheel';
+export { useSpinView } from './useSpinView';
 export { useTestSpin, type TestSpin } from './useTestSpin';
+export { useWheelCommands, type WheelCommands, type WheelDestination } from './useWheelCommands';

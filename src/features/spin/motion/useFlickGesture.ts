@@ -4,22 +4,23 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getShortestDelta, normalizeAngle } from '../../../domain/angles';
-import { isFlick, type SpinStart } from '../../../domain/spinPlan';
+import { isFlick } from '../../../domain/spinPlan';
 import { getAngularVelocity, getTouchAngle } from '../../../domain/touchGeometry';
 import { startCoasting, type WheelMotion } from './wheelMotion';
 
 const ACTIVATION_DISTANCE = 6;
 
-interface FlickHandlers {
+interface FlickOptions {
+  isEnabled: boolean;
   onDragStart(): void;
-  onFlick(start: SpinStart): void;
+  onFlick(velocity: number): void;
 }
 
 /** Drags and flicks a wheel that fills a square of side `size`. Attach it to a view that stays still. */
 export function useFlickGesture(
   motion: WheelMotion,
   size: number,
-  { onDragStart, onFlick }: FlickHandlers,
+  { isEnabled, onDragStart, onFlick }: FlickOptions,
 ): PanGesture {
   const lastTouchAngle = useSharedValue(0);
 
@@ -28,6 +29,7 @@ export function useFlickGesture(
     const radius = size / 2;
     return Gesture.Pan()
       .withTestId('wheel-gesture')
+      .enabled(isEnabled)
       .minDistance(ACTIVATION_DISTANCE)
       .maxPointers(1)
       .onStart(({ x, y }) => {
@@ -51,8 +53,8 @@ export function useFlickGesture(
           source.set('none');
           return;
         }
-        scheduleOnRN(onFlick, { angle: rotation.get(), velocity });
+        scheduleOnRN(onFlick, velocity);
         startCoasting(motion, velocity);
       });
-  }, [motion, size, lastTouchAngle, onDragStart, onFlick]);
+  }, [motion, size, isEnabled, lastTouchAngle, onDragStart, onFlick]);
 }

@@ -1,0 +1,77 @@
+import type { Size } from '../../../components';
+import type { Frame } from '../../spin';
+import type { PointerSide } from '../../wheel';
+
+/** Lengths are designed for a panel of this width, and multiplied by `scale`. */
+const REFERENCE_PANEL_WIDTH = 340;
+const CAPTION_HEIGHT = 26;
+const BUTTON_HEIGHT = 68;
+const GAP = 12;
+/** Keeps the panel clear of the exit control. It does not scale. */
+const EXIT_CLEARANCE = 52;
+
+export interface PresenterLayout {
+  scale: number;
+  pointerSide: PointerSide;
+  wheel: Frame;
+  /** The pool count, or "Winner". */
+  caption: Frame;
+  /** The wheel's name, the readout or the winner. */
+  headline: Frame;
+  button: Frame;
+}
+
+function splitArea({ width, height }: Size, topClearance: number): { wheel: Frame; panel: Frame } {
+  if (width > height) {
+    const size = Math.min(height, width * 0.58);
+    const margin = Math.min((width - size) * 0.04, 24);
+    const panelHeight = Math.min(height - topClearance, size);
+    return {
+      wheel: { top: (height - size) / 2, left: 0, width: size, height: size },
+      panel: {
+        top: Math.max(topClearance, (height - panelHeight) / 2),
+        left: size + margin,
+        width: width - size - 2 * margin,
+        height: panelHeight,
+      },
+    };
+  }
+  const size = Math.min(width, (height - topClearance) * 0.62);
+  const panelWidth = Math.min(width - 32, size);
+  return {
+    wheel: { top: topClearance, left: (width - size) / 2, width: size, height: size },
+    panel: {
+      top: topClearance + size,
+      left: (width - panelWidth) / 2,
+      width: panelWidth,
+      height: height - topClearance - size,
+    },
+  };
+}
+
+/** Gives the wheel the largest square that leaves room for a panel beside or below it. */
+export function computePresenterLayout(area: Size, hasControls: boolean): PresenterLayout {
+  const { wheel, panel } = splitArea(area, hasControls ? EXIT_CLEARANCE : 0);
+  const scale = Math.min(panel.width, panel.height * 1.25) / REFERENCE_PANEL_WIDTH;
+  const gap = GAP * scale;
+  const captionHeight = CAPTION_HEIGHT * scale;
+  const buttonHeight = hasControls ? BUTTON_HEIGHT * scale : 0;
+  const spareHeight = panel.height - captionHeight - buttonHeight - 3 * gap;
+  const headlineHeight = Math.min(spareHeight, panel.width * 0.75);
+  const top = panel.top + gap / 2 + (spareHeight - headlineHeight) / 2;
+  const buttonInset = panel.width * 0.08;
+
+  return {
+    scale,
+    pointerSide: area.width > area.height ? 'right' : 'top',
+    wheel,
+    caption: { ...panel, top, height: captionHeight },
+    headline: { ...panel, top: top + captionHeight, height: headlineHeight },
+    button: {
+      top: top + captionHeight + headlineHeight + gap,
+      left: panel.left + buttonInset,
+      width: panel.width - 2 * buttonInset,
+      height: buttonHeight,
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '../../services/Services';
+
+/** Presenter also works in portrait, so a refused request needs no message. */
+function logRefusal(error: unknown): void {
+  console.warn('Orientation request was refused', error);
+}
+
+/** Requests landscape while the caller is mounted. */
+export function useLandscapeLock(): void {
+  const { orientation } = useServices();
+  useEffect(() => {
+    const lockLandscape = (): void => void orientation.lockLandscape().catch(logRefusal);
+    // iOS applies the request to the active scene, so it is made only while there is one.
+    if (AppState.currentState !== 'background') lockLandscape();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') lockLandscape();
+    });
+    return () => {
+      subscription.remove();
+      orientation.unlock().catch(logRefusal);
+    };
+  }, [orientation]);
+}
