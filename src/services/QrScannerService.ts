@@ -15,6 +15,9 @@ export interface ScannerViewProps {
 export interface QrScannerService {
   requestCameraPermission(): Promise<CameraPermission>;
   ScannerView: ComponentType<ScannerViewProps>;
-  /** Returns the text of every QR code in the images that the user picks, or null on cancel. */
+  /**
+   * Returns the text of every QR code in the images that the user picks, or null on cancel.
+   * Rejects if an image cannot be read, and on Android devices without Google Play.
+   */
   scanPickedImages(): Promise<string[] | null>;
 }

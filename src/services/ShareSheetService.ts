@@ -13,7 +13,7 @@ export interface ShareAnchor {
 }
 
 export interface ShareSheetService {
-  /** `anchorHandle` is the anchor's node handle, which React Native's `Share` takes instead. */
-  shareText(message: string, anchorHandle?: number): Promise<void>;
+  /** An iPad centers this popover on the screen. */
+  shareText(message: string): Promise<void>;
   shareFile(file: SharedFile, anchor?: ShareAnchor): Promise<void>;
 }

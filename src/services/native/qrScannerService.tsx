@@ -1,15 +1,20 @@
-import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
+import { Camera, CameraView, scanFromURLAsync, type BarcodeScanningResult } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { ReactNode } from 'react';
 
 import type { QrScannerService, ScannerViewProps } from '../QrScannerService';
+
+/** On Android, `data` is a display value that may omit content, and `raw` is the exact text. */
+function getText({ raw, data }: BarcodeScanningResult): string {
+  return raw ?? data ?? '';
+}
 
 function ScannerView({ onScan, onError, style }: ScannerViewProps): ReactNode {
   return (
     <CameraView
       style={style}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      onBarcodeScanned={(result) => onScan(getText(result))}
       onMountError={onError}
     />
   );
@@ -30,7 +35,9 @@ export const qrScannerService: QrScannerService = {
       allowsMultipleSelection: true,
     });
     if (!assets) return null;
-    const results = await Promise.all(assets.map(({ uri }) => scanFromURLAsync(uri, ['qr'])));
-    return results.flat().map(({ data }) => data);
+    const texts: string[] = [];
+    // One at a time, because each scan holds a full-size bitmap.
+    for (const { uri } of assets) texts.push(...(await scanFromURLAsync(uri, ['qr'])).map(getText));
+    return texts;
   },
 };

@@ -10,8 +10,8 @@ const FILE_TYPES = {
 } as const;
 
 export const shareSheetService: ShareSheetService = {
-  async shareText(message, anchorHandle) {
-    await Share.share({ message }, { anchor: anchorHandle });
+  async shareText(message) {
+    await Share.share({ message });
   },
 
   async shareFile({ name, type, content }, anchor) {

@@ -1,0 +1,1 @@
+export const LINK_OFFLINE_MESSAGE = 'Link needs internet — use QR instead';

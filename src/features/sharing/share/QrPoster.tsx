@@ -1,0 +1,104 @@
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Svg, { G, Rect, Text, TSpan } from 'react-native-svg';
+
+import { BrandMark } from '../../../components';
+import { FONT_FAMILIES, useTheme } from '../../../theme';
+import { computePosterLayout, estimateTextWidth } from './posterLayout';
+import { computeSymbolSize, QR_BACKGROUND, QR_LEVEL } from './qrGeometry';
+
+interface QrPosterProps {
+  wheelName: string;
+  qrTexts: readonly string[];
+  onCapture(pngBase64: string): void;
+}
+
+/** Draws the shared image out of sight, and captures it once it is mounted. */
+export const QrPoster = memo(function QrPoster({
+  wheelName,
+  qrTexts,
+  onCapture,
+}: QrPosterProps): ReactNode {
+  const { colors } = useTheme();
+  const svgRef = useRef<Svg>(null);
+  const { width, height, unit, margin, cardSize, cards, captionY } = computePosterLayout(
+    qrTexts.length,
+  );
+  const pixelRatio = PixelRatio.get();
+  const viewSize = { width: width / pixelRatio, height: height / pixelRatio };
+  const textX = margin + 14 * unit;
+  const textWidth = width - margin - textX;
+
+  useEffect(() => {
+    // iOS takes the size of the capture in points, and Android in pixels.
+    const scale = Platform.OS === 'ios' ? pixelRatio : 1;
+    const captureSize = { width: Math.floor(width / scale), height: Math.floor(height / scale) };
+    const frame = requestAnimationFrame(() => svgRef.current?.toDataURL(onCapture, captureSize));
+    return () => cancelAnimationFrame(frame);
+  }, [onCapture, width, height, pixelRatio]);
+
+  return (
+    <View aria-hidden style={styles.clip}>
+      <View style={viewSize}>
+        <Svg ref={svgRef} {...viewSize} viewBox={`0 0 ${width} ${height}`}>
+          <Rect width={width} height={height} fill={colors.background} />
+          {cards.map(({ x, y }, index) => {
+            const text = qrTexts[index] ?? '';
+            const symbolSize = computeSymbolSize(text, cardSize, 1);
+            const inset = Math.round((cardSize - symbolSize) / 2);
+            return (
+              <G key={text} transform={`translate(${x} ${y})`}>
+                <Rect width={cardSize} height={cardSize} rx={cardSize / 24} fill={QR_BACKGROUND} />
+                <G transform={`translate(${inset} ${inset})`}>
+                  <QRCode
+                    value={text}
+                    size={symbolSize}
+                    ecl={QR_LEVEL}
+                    backgroundColor={QR_BACKGROUND}
+                  />
+                </G>
+              </G>
+            );
+          })}
+          <G transform={`translate(${margin} ${captionY + 5 * unit})`}>
+            <BrandMark size={Math.round(12 * unit)} />
+          </G>
+          <Text
+            x={textX}
+            y={captionY + 10.5 * unit}
+            fill={colors.text}
+            fontFamily={`${FONT_FAMILIES.bold}, sans-serif`}
+            fontSize={Math.min(5.4 * unit, textWidth / estimateTextWidth(wheelName))}
+          >
+            {/* With inlineSize the system lays the text out, which joins Arabic letters. */}
+            <TSpan inlineSize={textWidth}>{wheelName}</TSpan>
+          </Text>
+          <Text
+            x={textX}
+            y={captionY + 15.5 * unit}
+            fill={colors.accent}
+            fontFamily={`${FONT_FAMILIES.semiBold}, sans-serif`}
+            fontSize={3 * unit}
+          >
+            {qrTexts.length === 1
+              ? 'Scan to add this wheel to Spinlight'
+              : `Scan all ${qrTexts.length} codes to add this wheel to Spinlight`}
+          </Text>
+        </Svg>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Android captures an Svg only after it has been drawn, so it must stay inside the window.
+  clip: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0.01,
+    pointerEvents: 'none',
+  },
+});

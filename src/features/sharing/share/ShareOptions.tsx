@@ -1,0 +1,79 @@
+import { useNetworkState } from 'expo-network';
+import { useMemo, type ReactNode } from 'react';
+
+import { Banner, Button } from '../../../components';
+import { createQrTexts } from '../../../domain/qrParts';
+import { encodeInlineCode } from '../../../domain/shareCodec';
+import type { SharePayload } from '../../../domain/sharePayload';
+import type { Wheel } from '../../../domain/wheel';
+import { useServices } from '../../../services/Services';
+import { ButtonRow } from '../ButtonRow';
+import { FigureLayout } from '../FigureLayout';
+import { Note } from '../Note';
+import { LinkCard } from './LinkCard';
+import { PartControls } from './PartControls';
+import { QrCard } from './QrCard';
+import { ShareImageButton } from './ShareImageButton';
+import { useCopyText } from './useCopyText';
+import { usePartCycle } from './usePartCycle';
+
+/** The full width of the narrowest phone, which gives a module at least 2.5 pt. */
+const MIN_QR_SIZE = 288;
+
+export function ShareOptions({
+  wheel,
+  payload,
+}: {
+  wheel: Wheel;
+  payload: SharePayload;
+}): ReactNode {
+  const { share } = useServices();
+  const isOffline = useNetworkState().isConnected === false;
+  const copyText = useCopyText();
+  const inlineCode = useMemo(() => encodeInlineCode(payload), [payload]);
+  const qrTexts = useMemo(() => createQrTexts(inlineCode), [inlineCode]);
+  const cycle = usePartCycle(qrTexts.length);
+  const hasParts = cycle.count > 1;
+  const qrLabel = hasParts ? `QR code, part ${cycle.index + 1} of ${cycle.count}` : 'QR code';
+
+  return (
+    <FigureLayout
+      heightFraction={0.48}
+      minFigureSize={MIN_QR_SIZE}
+      renderFigure={(size) => (
+        <QrCard text={qrTexts[cycle.index] ?? ''} label={qrLabel} size={size} />
+      )}
+    >
+      {hasParts && <PartControls {...cycle} />}
+      <Note
+        icon="line-scan"
+        text={
+          hasParts
+            ? 'Keep scanning until every part is read.'
+            : 'Scan with a camera. Works without internet.'
+        }
+      />
+      {payload.hiddenOdds && (
+        <Banner
+          icon="eye-outline"
+          title="The recipient will see the weights"
+          message="Odds stay hidden while it spins, but the Editor shows them."
+        />
+      )}
+      <ButtonRow>
+        <Button
+          icon="content-copy"
+          label="Copy code"
+          onPress={() => copyText(inlineCode, 'Code copied')}
+        />
+        <ShareImageButton
+          wheelName={payload.name}
+          qrTexts={qrTexts}
+          isPrimary={!share || isOffline}
+        />
+      </ButtonRow>
+      {share && <LinkCard share={share} wheel={wheel} payload={payload} isOffline={isOffline} />}
+      <Note icon="shield-check-outline" text="Wins, history and the lock are never shared." />
+    </FigureLayout>
+  );
+}
