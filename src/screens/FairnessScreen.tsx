@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Screen, TabHeader } from '../components';
+import { Header, Screen } from '../components';
+import { FairnessGuide } from '../features/settings';
+import type { StackProps } from '../navigation/routes';
 
-export function FairnessScreen(): ReactNode {
+export function FairnessScreen({ navigation }: StackProps<'Fairness'>): ReactNode {
   return (
     <Screen>
-      <TabHeader title="Fairness" />
+      <Header title="How the draw works" onBack={navigation.goBack} />
+      <FairnessGuide />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { Draw } from '../../domain/draw';
 import { areOddsProtected } from '../../domain/lock';
 import type { Wheel } from '../../domain/wheel';
 import type { ActionContext } from '../actionContext';
+import { ActionError } from '../errors';
 import type { LockGrant } from '../lockGuard';
 import type { HistoryBatch, HistoryWheel } from '../repositories/historyRepository';
 
@@ -28,11 +29,14 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
   const { crypto, journal, lockGuard, wheels, enqueue, runChange } = context;
   const { history } = context.repositories;
 
+  async function findIdsWithDraws(wheelId: string | null): Promise<Set<string>> {
+    const ids = (await history.listWheels()).map(({ id }) => id);
+    return new Set(ids.filter((id) => wheelId === null || id === wheelId));
+  }
+
   async function findWheelsWithDraws(wheelId: string | null): Promise<Wheel[]> {
-    const idsWithDraws = new Set((await history.listWheels()).map(({ id }) => id));
-    return wheels
-      .list()
-      .filter(({ id }) => idsWithDraws.has(id) && (wheelId === null || id === wheelId));
+    const idsWithDraws = await findIdsWithDraws(wheelId);
+    return wheels.list().filter(({ id }) => idsWithDraws.has(id));
   }
 
   function readHistory(wheelId: string | null, cursor?: number): Promise<HistoryBatch> {
@@ -64,6 +68,10 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
         lockGuard.runAuthorized(await findWheelsWithDraws(wheelId), grants, async () => {
           await journal.begin({ type: 'clearHistory', id: crypto.createId(), wheelId });
           await journal.finish();
+          // Draws remain if a page or the index was unreadable only during the removal.
+          if ((await findIdsWithDraws(wheelId)).size > 0) {
+            throw new ActionError('storageFailed', `Draws remain for wheelId ${wheelId}`);
+          }
         }),
       ),
   };

@@ -35,6 +35,21 @@ export function addToIndex(index: HistoryIndex, draw: Draw, pageNumber: number):
   index[draw.wheelId] = { name: draw.wheelName, drawCounts };
 }
 
+/** Returns the part of `index` that `isKept` accepts. A wheel without any count is left out. */
+export function filterIndex(
+  index: HistoryIndex,
+  isKept: (wheelId: string, pageNumber: number) => boolean,
+): HistoryIndex {
+  const filteredIndex: HistoryIndex = {};
+  for (const [wheelId, { name, drawCounts }] of Object.entries(index)) {
+    const keptCounts = Object.entries(drawCounts).filter(([key]) => isKept(wheelId, Number(key)));
+    if (keptCounts.length > 0) {
+      filteredIndex[wheelId] = { name, drawCounts: Object.fromEntries(keptCounts) };
+    }
+  }
+  return filteredIndex;
+}
+
 /** Returns where the next draw goes when the last page, `pageNumber`, holds `drawCount` draws. */
 export function getNextPosition(pageNumber: number, drawCount: number): HistoryPosition {
   return drawCount < HISTORY_PAGE_SIZE
@@ -76,8 +91,9 @@ export async function readHistoryCatalog(documents: DocumentStorage): Promise<Hi
       continue;
     }
     draws.forEach((draw) => addToIndex(index, draw, pageNumber));
-    if (pageNumber === lastPageNumber)
+    if (pageNumber === lastPageNumber) {
       catalog.nextPosition = getNextPosition(pageNumber, draws.length);
+    }
   }
   return catalog;
 }

@@ -3,6 +3,7 @@ import { computeSum } from '../../domain/odds';
 import type { DocumentStorage, ReadResult } from './documentStorage';
 import {
   addToIndex,
+  filterIndex,
   findPageNumbers,
   getNextPosition,
   getPageKey,
@@ -42,6 +43,7 @@ export interface HistoryRepository {
   /** Returns the number of the page that holds the draw. */
   appendDraw(draw: Draw, position: HistoryPosition): Promise<number>;
   markReturned(drawId: string, pageNumber: number, returnedAt: string): Promise<void>;
+  /** An unreadable page is left as it is. */
   removeDraws(wheelId: string | null): Promise<void>;
   invalidateCache(): void;
 }
@@ -62,6 +64,10 @@ export function createHistoryRepository(documents: DocumentStorage): HistoryRepo
     return documents.read(getPageKey(pageNumber), historyPageSchema);
   }
 
+  function tryReadPage(pageNumber: number): Promise<ReadResult<Draw[]>> {
+    return documents.tryRead(getPageKey(pageNumber), historyPageSchema);
+  }
+
   async function writeIndex(catalog: HistoryCatalog, index: HistoryIndex): Promise<void> {
     if (catalog.isIndexWritable) await documents.write(HISTORY_INDEX_KEY, index);
   }
@@ -71,8 +77,9 @@ export function createHistoryRepository(documents: DocumentStorage): HistoryRepo
     { pageNumber, drawIndex }: HistoryPosition,
   ): Promise<number> {
     const { status, value: draws = [] } = await readPage(pageNumber);
-    if (status === 'unreadable')
+    if (status === 'unreadable') {
       return appendDraw(draw, { pageNumber: pageNumber + 1, drawIndex: 0 });
+    }
     if (draws[drawIndex]?.id === draw.id) return pageNumber;
 
     const catalog = await loadCatalog();
@@ -95,6 +102,8 @@ export function createHistoryRepository(documents: DocumentStorage): HistoryRepo
     findNextPosition: async () => (await loadCatalog()).nextPosition,
 
     async listWheels() {
+      // A read failure can be temporary, and the lock check depends on a complete list.
+      if (cachedCatalog?.unreadablePageNumbers.length) invalidateCache();
       const { index } = await loadCatalog();
       return Object.entries(index).map(([id, { name, drawCounts }]) => ({
         id,
@@ -108,10 +117,7 @@ export function createHistoryRepository(documents: DocumentStorage): HistoryRepo
       const pageNumbers = findPageNumbers(await loadCatalog(), wheelId);
       for (const pageNumber of pageNumbers.filter((number) => number <= cursor)) {
         if (batch.draws.length >= MIN_BATCH_SIZE) return { ...batch, nextCursor: pageNumber };
-        const { status, value: draws = [] } = await documents.tryRead(
-          getPageKey(pageNumber),
-          historyPageSchema,
-        );
+        const { status, value: draws = [] } = await tryReadPage(pageNumber);
         if (status === 'unreadable') batch.unreadablePageCount += 1;
         batch.draws.push(
           ...draws.filter((draw) => wheelId === null || draw.wheelId === wheelId).reverse(),
@@ -130,19 +136,22 @@ export function createHistoryRepository(documents: DocumentStorage): HistoryRepo
     },
 
     async removeDraws(wheelId) {
-      const catalog = await loadCatalog();
       invalidateCache();
+      const catalog = await readHistoryCatalog(documents);
       const isKept = (id: string): boolean => wheelId !== null && id !== wheelId;
+      const indexedPageNumbers = new Set(catalog.pageNumbers);
       for (const pageNumber of findPageNumbers(catalog, wheelId)) {
-        const keptDraws = (await readPage(pageNumber)).value?.filter((draw) =>
-          isKept(draw.wheelId),
-        );
-        if (keptDraws?.length === 0) await documents.remove(getPageKey(pageNumber));
-        else if (keptDraws) await documents.write(getPageKey(pageNumber), keptDraws);
+        // Rejecting on a page that never becomes readable would block every later change.
+        const { value: draws } = await tryReadPage(pageNumber);
+        const keptDraws = draws?.filter((draw) => isKept(draw.wheelId));
+        // A page that the index omits is read again with the next catalog.
+        if (!keptDraws) indexedPageNumbers.delete(pageNumber);
+        else if (keptDraws.length === 0) await documents.remove(getPageKey(pageNumber));
+        else await documents.write(getPageKey(pageNumber), keptDraws);
       }
       await writeIndex(
         catalog,
-        Object.fromEntries(Object.entries(catalog.index).filter(([id]) => isKept(id))),
+        filterIndex(catalog.index, (id, number) => isKept(id) && indexedPageNumbers.has(number)),
       );
     },
   };

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, FlatList } from 'react-native';
+
+import { getDayBoundaries } from '../../domain/historyDays';
+import { createStylesHook, useTheme } from '../../theme';
+import { DrawRow } from './DrawRow';
+import type { HistoryFeedState } from './historyFeed';
+import { useDrawFormatter } from './useDrawFormatter';
+
+interface DrawListProps {
+  state: HistoryFeedState;
+  onEndReached(): void;
+}
+
+export function DrawList({ state, onEndReached }: DrawListProps): ReactNode {
+  const { draws, wheels, nextCursor, todayMs } = state;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const formatter = useDrawFormatter();
+  return (
+    <FlatList
+      testID="draw-list"
+      tabIndex={0}
+      data={draws}
+      initialNumToRender={16}
+      windowSize={9}
+      renderItem={({ item: draw, index }) => (
+        <DrawRow
+          {...getDayBoundaries(draws, index)}
+          draw={draw}
+          option={wheels[draw.wheelId]?.options.find(({ id }) => id === draw.optionId)}
+          formatter={formatter}
+          todayMs={todayMs}
+        />
+      )}
+      onEndReached={onEndReached}
+      ListFooterComponent={
+        nextCursor === null ? null : (
+          <ActivityIndicator
+            aria-label="Loading older draws"
+            color={colors.accent}
+            style={styles.footer}
+          />
+        )
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.lg },
+}));

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Button, EmptyState } from '../../components';
+import { useTheme } from '../../theme';
+import { DrawList } from './DrawList';
+import type { HistoryFeed, HistoryFeedState } from './historyFeed';
+
+interface HistoryContentProps {
+  state: HistoryFeedState;
+  feed: HistoryFeed;
+  onSpin(): void;
+}
+
+/** The draws, or the state that explains why none are shown. */
+export function HistoryContent({ state, feed, onSpin }: HistoryContentProps): ReactNode {
+  const { status, filter, filters, draws, unreadablePageCount, historyRevision } = state;
+  const { colors } = useTheme();
+
+  if (status === 'loading') {
+    return (
+      <ActivityIndicator aria-label="Loading history" color={colors.accent} style={styles.fill} />
+    );
+  }
+  if (status === 'failed' || (draws.length === 0 && unreadablePageCount > 0)) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title="Couldn't read the history"
+        message="What couldn't be read has not been deleted, and new spins are still recorded."
+      >
+        <Button label="Try again" onPress={() => void feed.reload()} />
+      </EmptyState>
+    );
+  }
+  if (draws.length > 0) {
+    return (
+      <DrawList
+        // Another filter or a changed history starts at the newest draw.
+        key={`${filter.wheelId}/${historyRevision}`}
+        state={state}
+        onEndReached={() => void feed.loadNextBatch()}
+      />
+    );
+  }
+  if (filters.some(({ drawCount }) => drawCount > 0)) {
+    return (
+      <EmptyState
+        icon="filter-variant"
+        title="No spins on this wheel"
+        message={`The winners of “${filter.label}” will appear here.`}
+      >
+        <Button label="Show all wheels" onPress={() => void feed.selectWheel(null)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="history"
+      title="No spins yet"
+      message="Every winner is recorded here, with its time and its wheel."
+    >
+      <Button variant="primary" label="Spin a wheel" onPress={onSpin} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,2 @@
+export { FairnessGuide } from './FairnessGuide';
+export { SettingsView } from './SettingsView';
