@@ -66,7 +66,7 @@ export function HorizonGrid(scene: SceneProps): ReactNode {
         d={rows.join('') + columns.join('')}
         strokeWidth={1}
         color={MAGENTA}
-        opacity={0.42}
+        opacity={0.36}
         fromY={horizon}
         toY={height + (height - horizon) * 0.35}
       />

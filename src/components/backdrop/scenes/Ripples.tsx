@@ -37,7 +37,7 @@ export function Ripples(scene: SceneProps): ReactNode {
   });
   return (
     <>
-      <SoftLight center={focus} radius={reach * 1.1} color={colors.backgroundGlow} />
+      <SoftLight center={focus} radius={reach * 1.1} color={colors.backgroundGlow} opacity={0.8} />
       <VerticalFade d={shafts.join('')} color={AQUA} opacity={0.1} fromY={0} toY={420} />
       <SoftLight
         d={rings}
@@ -45,7 +45,7 @@ export function Ripples(scene: SceneProps): ReactNode {
         center={focus}
         radius={reach * 1.25}
         color={AQUA}
-        opacity={0.05}
+        opacity={0.04}
       />
       <SoftLight
         d={rings}
@@ -53,7 +53,7 @@ export function Ripples(scene: SceneProps): ReactNode {
         center={focus}
         radius={reach * 1.25}
         color={AQUA}
-        opacity={0.24}
+        opacity={0.17}
       />
       {[0.8, 0.86, 0.92].map((level, index) => (
         <Path

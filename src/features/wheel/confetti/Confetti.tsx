@@ -19,7 +19,7 @@ import { CONFETTI_SPECS, SHAPE_EXTENT } from './confettiShapes';
 const PIECE_COUNT = 48;
 const DURATION_MS = 3600;
 /** Pieces have their drawn size in a view whose shorter side has this length. */
-const REFERENCE_SIDE = 380;
+const REFERENCE_SIDE = 330;
 
 /** Returns the accent and the palette, without the colors that a dark background would swallow. */
 function getPieceColors({ colors, palette, scheme }: Theme): string[] {

@@ -8,7 +8,7 @@ const DRAG = 13;
 const FADE_START = 0.72;
 
 /** One piece's path, in points from the center of the view. */
-export interface Trajectory {
+interface Trajectory {
   burstX: number;
   burstY: number;
   fallDistance: number;
@@ -18,7 +18,7 @@ export interface Trajectory {
   phase: number;
 }
 
-export interface PiecePose {
+interface PiecePose {
   x: number;
   y: number;
   /** In radians. */

@@ -9,7 +9,7 @@ import type { ConfettiKind } from '../../../theme';
 /** Shapes are drawn within this distance of the origin. */
 export const SHAPE_EXTENT = 12;
 
-export interface ConfettiShape {
+interface ConfettiShape {
   path: string;
   /** When given, the path is a line with round ends instead of a filled area. */
   strokeWidth?: number;

@@ -8,6 +8,9 @@ import { layerStyles } from '../SvgLayer';
 import type * as RendererModule from './createBodyRenderer';
 import { advanceHighlight, type Highlight } from './highlightMotion';
 
+/** The highlight is soft and slow, so about 30 frames a second look smooth. */
+const MIN_FRAME_INTERVAL_MS = 30;
+
 /** Metro evaluates a module at its first `require`, so `three` costs nothing until a context exists. */
 function loadRendererModule(): typeof RendererModule {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run at launch
@@ -39,18 +42,18 @@ export function GlBody({ scale, isSpinning }: GlBodyProps): ReactNode {
   // Draws one frame after each change, and continues only while the highlight moves.
   useEffect(() => {
     if (!gl || !hasLayout) return;
-    let previousTime: number | null = null;
+    let drawTime: number | null = null;
     let frameId = requestAnimationFrame(function drawFrame(time) {
-      const highlight = advanceHighlight(
-        highlightRef.current,
-        time - (previousTime ?? time),
-        isDriven,
-      );
-      highlightRef.current = highlight;
-      rendererRef.current?.render(finish, highlight.angle);
-
-      previousTime = time;
-      if (isDriven || highlight.speed > 0) frameId = requestAnimationFrame(drawFrame);
+      if (drawTime === null || time - drawTime >= MIN_FRAME_INTERVAL_MS) {
+        highlightRef.current = advanceHighlight(
+          highlightRef.current,
+          time - (drawTime ?? time),
+          isDriven,
+        );
+        rendererRef.current?.render(finish, highlightRef.current.angle);
+        drawTime = time;
+      }
+      if (isDriven || highlightRef.current.speed > 0) frameId = requestAnimationFrame(drawFrame);
     });
     return () => cancelAnimationFrame(frameId);
   }, [finish, gl, hasLayout, isDriven]);

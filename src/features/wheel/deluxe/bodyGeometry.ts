@@ -61,7 +61,7 @@ export function createMetalGeometry(): BufferGeometry {
   const backRing = createCurve([BODY_RADIUS - 3, 3 - DELUXE_DEPTH], [3, 3], -90, 80);
   const gemSetting = revolveProfile(
     createCurve([GEM_RADIUS + 0.2, CHANNEL.height + 0.6], [0.7, 1.6], -30, 180),
-    20,
+    8,
   );
   const stud = new SphereGeometry(1, 8, 6).translate(0, CHANNEL.height, GEM_ORBIT_RADIUS);
   const flute = new CylinderGeometry(2, 2, DELUXE_DEPTH - 4, 8, 1, true);
@@ -76,7 +76,7 @@ export function createMetalGeometry(): BufferGeometry {
     revolveProfile(createCurve([HUB_GEM_RADIUS + 0.2, DOME_HEIGHT - 1], [0.8, 1.2], -40, 180), 32),
     // The face hides the flutes of the far half, and the face is not part of this scene.
     ...distributeAngles(144)
-      .filter((angle) => angle < 90 || angle > 270)
+      .filter((angle) => angle < 80 || angle > 280)
       .map((angle) =>
         flute
           .clone()
@@ -104,9 +104,8 @@ export function createEnamelGeometry(): BufferGeometry {
 function createGem(radius: number): BufferGeometry {
   const profile: ProfilePoint[] = [
     [radius, 0],
-    [radius * 0.8, radius * 0.3],
-    [radius * 0.45, radius * 0.5],
-    [0, radius * 0.56],
+    [radius * 0.55, radius * 0.45],
+    [0, radius * 0.62],
   ];
   // Without an index, each facet gets its own flat normal.
   const gem = revolveProfile(profile, 8).toNonIndexed();

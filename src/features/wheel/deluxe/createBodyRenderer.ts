@@ -32,10 +32,10 @@ const PART_DEFINITIONS: readonly PartDefinition[] = [
   },
   {
     createGeometry: createEnamelGeometry,
-    getSurface: ({ enamel }) => ({
+    getSurface: ({ enamel, paint }) => ({
       shadowColor: mixColors(enamel, BLACK, 0.5),
       darkColor: enamel,
-      lightColor: mixColors(enamel, WHITE, 0.12),
+      lightColor: mixColors(enamel, paint, 0.4),
       gloss: 0.3,
     }),
   },
