@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { Screen, TabHeader } from '../components';
+import { WheelEditor } from '../features/editor';
+import type { StackProps } from '../navigation/routes';
+import { WheelScope } from './WheelScope';
 
-export function EditorScreen(): ReactNode {
+export function EditorScreen({ navigation, route }: StackProps<'Editor'>): ReactNode {
+  const callbacks = {
+    onBack: navigation.goBack,
+    onSaved: (wheelId: string) => navigation.popTo('Spin', { wheelId }),
+  };
+  if (!route.params) return <WheelEditor {...callbacks} />;
   return (
-    <Screen>
-      <TabHeader title="Editor" />
-    </Screen>
+    <WheelScope wheelId={route.params.wheelId}>
+      {(wheel) => <WheelEditor wheel={wheel} {...callbacks} />}
+    </WheelScope>
   );
 }

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, Text, TextField } from '../../../components';
+import { createStylesHook, useTheme } from '../../../theme';
+import { ChoiceGrid } from './ChoiceGrid';
+import { PickerLayout } from './PickerLayout';
+import { searchIcons } from './searchIcons';
+import { Swatch } from './Swatch';
+
+interface IconPickerProps {
+  icon: string | null;
+  color: string;
+  onSelect(icon: string | null): void;
+}
+
+export function IconPicker({ icon, color, onSelect }: IconPickerProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const groups = searchIcons(query);
+
+  const field = (
+    <View style={styles.searchLine}>
+      <TextField
+        label="Search icons"
+        showsLabel={false}
+        placeholder="Search icons"
+        icon="magnify"
+        value={query}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={setQuery}
+        containerStyle={styles.searchField}
+      />
+      {icon !== null && <Button label="No icon" onPress={() => onSelect(null)} />}
+    </View>
+  );
+  return (
+    <PickerLayout field={field}>
+      {groups.map(({ title, choices }) => (
+        <ChoiceGrid
+          key={title}
+          title={title}
+          choices={choices}
+          selectedValue={icon}
+          renderChoice={(value, isSelected) => (
+            <Swatch color={isSelected ? color : colors.surface} icon={value} />
+          )}
+          onSelect={onSelect}
+        />
+      ))}
+      {groups.length === 0 && (
+        <View style={styles.empty}>
+          <Text variant="bodyStrong" centered>
+            No icons match “{query.trim()}”
+          </Text>
+          <Text tone="muted" centered>
+            Try a broader word, like food or sport.
+          </Text>
+        </View>
+      )}
+    </PickerLayout>
+  );
+}
+
+const useStyles = createStylesHook(({ spacing }) => ({
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  searchField: { flex: 1 },
+  empty: { gap: spacing.xs, paddingVertical: spacing.xl },
+}));

@@ -1,0 +1,105 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, COMPACT_FONT_SCALE, Text } from '../../../components';
+import {
+  countKeptOptions,
+  omitUnnamedOptions,
+  type OptionFields,
+} from '../../../domain/draftOptions';
+import { LIMITS } from '../../../domain/limits';
+import type { PastedEntry } from '../../../domain/pastedList';
+import { formatCount } from '../../../domain/text';
+import { TOO_MANY_OPTIONS_MESSAGE } from '../../../domain/wheelContent';
+import type { DraftOption } from '../../../domain/wheelDraft';
+import { createStylesHook } from '../../../theme';
+import type { EditorStore } from '../editorStore';
+import type { PasteMode } from '../options/useOptionCommands';
+
+interface PasteActionsProps {
+  store: EditorStore;
+  entries: readonly PastedEntry[];
+  showsNote: boolean;
+  onSubmit(entries: readonly OptionFields[], mode: PasteMode): void;
+}
+
+function describeReplacement(
+  options: readonly DraftOption[],
+  entries: readonly OptionFields[],
+): string {
+  const keptCount = countKeptOptions(options, entries);
+  const removed = `Replace removes ${formatCount(options.length - keptCount, 'current option')}`;
+  if (keptCount === 0) return `${removed}.`;
+  if (keptCount === options.length) return 'Replace keeps the wins and settings of every option.';
+  return `${removed} and keeps ${keptCount}, with wins and settings.`;
+}
+
+export function PasteActions({
+  store,
+  entries,
+  showsNote,
+  onSubmit,
+}: PasteActionsProps): ReactNode {
+  const styles = useStyles();
+  // Read once, so that the buttons do not change while the sheet closes over the new list.
+  const [{ options, oddsMode }] = useState(() => store.getState().draft);
+  const isSubmittedRef = useRef(false);
+
+  const namedOptions = omitUnnamedOptions(options);
+  const isWheelBlank = namedOptions.length === 0;
+  const fields = entries.filter(({ isIncluded }) => isIncluded).map((entry) => entry.fields);
+  const isValid = fields.length > 0 && entries.every(({ error }) => error === undefined);
+  const freeCount = LIMITS.optionCount.max - namedOptions.length;
+  const fitsAppended = fields.length <= freeCount;
+  const notes = [
+    !isWheelBlank && describeReplacement(namedOptions, fields),
+    !fitsAppended && `${TOO_MANY_OPTIONS_MESSAGE}: there is room to add ${freeCount}.`,
+    oddsMode === 'fair' && fields.some(({ weight }) => weight) && 'The odds become weighted.',
+  ].filter(Boolean);
+
+  function submit(mode: PasteMode): void {
+    if (isSubmittedRef.current) return;
+    isSubmittedRef.current = true;
+    onSubmit(fields, mode);
+  }
+
+  return (
+    <View style={styles.actions}>
+      {showsNote && isValid && notes.length > 0 && (
+        <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {notes.join(' ')}
+        </Text>
+      )}
+      <View style={styles.buttons}>
+        <Button
+          variant={isWheelBlank ? 'primary' : 'secondary'}
+          label={isWheelBlank ? 'Add to wheel' : 'Add to list'}
+          disabled={!isValid || !fitsAppended}
+          onPress={() => submit('append')}
+          style={styles.button}
+        />
+        {!isWheelBlank && (
+          <Button
+            variant="primary"
+            label="Replace list"
+            disabled={!isValid}
+            onPress={() => submit('replace')}
+            style={styles.button}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, spacing }) => ({
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+}));

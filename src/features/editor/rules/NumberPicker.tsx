@@ -1,0 +1,75 @@
+import { Picker } from '@react-native-picker/picker';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Section } from '../../../components';
+import { createStylesHook, FONT_FAMILIES, useTheme } from '../../../theme';
+
+interface NumberPickerProps {
+  label: string;
+  choices: readonly number[];
+  value: number;
+  formatChoice(value: number): string;
+  onChange(value: number): void;
+}
+
+/** The platform's picker: a drum on iOS and a dropdown on Android. */
+export function NumberPicker({
+  label,
+  choices,
+  value,
+  formatChoice,
+  onChange,
+}: NumberPickerProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.column}>
+      <Section title={label}>
+        <View style={styles.frame}>
+          <Picker
+            // The native pickers read only this prop, not aria-label.
+            accessibilityLabel={label}
+            mode="dropdown"
+            selectedValue={String(value)}
+            onValueChange={(choice) => onChange(Number(choice))}
+            dropdownIconColor={colors.textMuted}
+            style={styles.picker}
+            itemStyle={styles.drum}
+          >
+            {choices.map((choice) => (
+              <Picker.Item
+                key={choice}
+                value={String(choice)}
+                label={formatChoice(choice)}
+                style={styles.dropdownItem}
+              />
+            ))}
+          </Picker>
+        </View>
+      </Section>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  column: { flex: 1 },
+  frame: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  picker: {
+    minHeight: 54,
+    borderWidth: 0,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: FONT_FAMILIES.semiBold,
+    fontSize: 16,
+  },
+  drum: { height: 132, color: colors.text, fontFamily: FONT_FAMILIES.semiBold, fontSize: 17 },
+  dropdownItem: { backgroundColor: colors.surface, color: colors.text },
+}));

@@ -1,0 +1,24 @@
+import { LIMITS, type Range } from '../../../domain/limits';
+import { formatCount } from '../../../domain/text';
+
+const SPEED_NAMES = ['Gentle', 'Easy', 'Normal', 'Fast', 'Wild'];
+
+function listIntegers({ min, max }: Range): number[] {
+  return Array.from({ length: max - min + 1 }, (_, index) => min + index);
+}
+
+export const SPEEDS = listIntegers(LIMITS.speed);
+
+/** Whole seconds, and `currentDuration`, which on an imported wheel can be a fraction. */
+export function listDurations(currentDuration: number): number[] {
+  const durations = new Set([...listIntegers(LIMITS.durationSec), currentDuration]);
+  return [...durations].sort((first, second) => first - second);
+}
+
+export function formatSpeed(speed: number): string {
+  return `${speed} · ${SPEED_NAMES[speed - LIMITS.speed.min]}`;
+}
+
+export function formatDuration(durationSec: number): string {
+  return formatCount(durationSec, 'second');
+}
