@@ -3,10 +3,8 @@ import type { OptionContent, WheelContent } from './wheelContent';
 
 type TemplateOption = Pick<OptionContent, 'name'> & Partial<Omit<OptionContent, 'color'>>;
 
-interface TemplateDefinition {
+export interface TemplateSource {
   name: string;
-  icon: string;
-  description: string;
   /** The settings that differ from a fair wheel that keeps its winners. */
   settings: Pick<WheelContent, 'style' | 'durationSec'> &
     Partial<Pick<WheelContent, 'oddsMode' | 'removeWinners'>>;
@@ -23,7 +21,7 @@ export const TEMPLATES = [
   {
     name: 'Yes / No',
     icon: 'thumbs-up-down',
-    description: 'Settle it with one spin.',
+    description: 'Settle it in one spin.',
     settings: { style: 'classic', durationSec: 4 },
     options: [
       { name: 'Yes', icon: 'thumb-up' },
@@ -40,7 +38,7 @@ export const TEMPLATES = [
   {
     name: '1–100',
     icon: 'numeric',
-    description: 'Draw a ticket or a lucky number.',
+    description: 'Draw a lucky number.',
     settings: { style: 'classic', durationSec: 6 },
     options: createNumberedOptions(100),
   },
@@ -54,7 +52,7 @@ export const TEMPLATES = [
   {
     name: 'Team roles',
     icon: 'badge-account',
-    description: 'Hand out each role once.',
+    description: 'Give each role once.',
     settings: { style: 'classic', durationSec: 4, removeWinners: true },
     options: [
       { name: 'Leader', icon: 'flag-variant' },
@@ -68,7 +66,7 @@ export const TEMPLATES = [
   {
     name: 'Prize wheel',
     icon: 'gift',
-    description: 'Weighted prizes with limited stock.',
+    description: 'Set odds and stock.',
     settings: { style: 'pegboard', durationSec: 7, oddsMode: 'weighted' },
     options: [
       { name: 'Grand prize', icon: 'trophy', weight: 1, maxWins: 1 },
@@ -81,12 +79,12 @@ export const TEMPLATES = [
       { name: 'Sticker', icon: 'sticker-emoji', weight: 5 },
     ],
   },
-] as const satisfies readonly TemplateDefinition[];
+] as const satisfies readonly (TemplateSource & { icon: string; description: string })[];
 
 export type Template = (typeof TEMPLATES)[number];
 
 export function createTemplateContent(
-  { name, settings, options }: TemplateDefinition,
+  { name, settings, options }: TemplateSource,
   theme: { index: number; palette: Palette },
 ): WheelContent {
   const colors = fillColors(

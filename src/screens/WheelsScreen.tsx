@@ -1,8 +1,14 @@
 import { useCallback, type ReactNode } from 'react';
 
-import { Backdrop, Screen } from '../components';
+import { Screen } from '../components';
 import { useDataState } from '../data';
-import { EmptyLibrary, LibraryHeader, NewWheelFooter, WheelList } from '../features/library';
+import {
+  EmptyLibrary,
+  EmptyLibraryBackdrop,
+  LibraryHeader,
+  NewWheelFooter,
+  WheelList,
+} from '../features/library';
 import type { TabProps } from '../navigation/routes';
 
 export function WheelsScreen({ navigation }: TabProps<'Wheels'>): ReactNode {
@@ -13,14 +19,14 @@ export function WheelsScreen({ navigation }: TabProps<'Wheels'>): ReactNode {
     [navigation],
   );
   return (
-    <Screen insetsBottom={false} background={<Backdrop intensity={isEmpty ? 'stage' : 'subtle'} />}>
+    <Screen insetsBottom={false} background={isEmpty ? <EmptyLibraryBackdrop /> : undefined}>
       <LibraryHeader onImport={() => navigation.navigate('Import')} onNew={openTemplates} />
       {isEmpty ? (
         <EmptyLibrary onCreated={(wheelId) => navigation.navigate('Editor', { wheelId })} />
       ) : (
         <WheelList onOpen={openWheel} />
       )}
-      <NewWheelFooter onNew={openTemplates} />
+      <NewWheelFooter hasFade={!isEmpty} onNew={openTemplates} />
     </Screen>
   );
 }

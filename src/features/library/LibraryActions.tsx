@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, TabHeader, useWindowLayout } from '../../components';
-import { createStylesHook } from '../../theme';
+import { applyAlpha, createStylesHook, useTheme } from '../../theme';
 
 /** New wheel sits under the thumb on an upright phone, and in the header on a wide screen. */
 function useIsWide(): boolean {
@@ -33,12 +34,26 @@ export function LibraryHeader({ onImport, onNew }: LibraryHeaderProps): ReactNod
   );
 }
 
-export function NewWheelFooter({ onNew }: Pick<LibraryHeaderProps, 'onNew'>): ReactNode {
+interface NewWheelFooterProps {
+  /** Fades out the list that scrolls above the button. */
+  hasFade: boolean;
+  onNew(): void;
+}
+
+export function NewWheelFooter({ hasFade, onNew }: NewWheelFooterProps): ReactNode {
+  const { colors } = useTheme();
   const styles = useStyles();
   const { isShort } = useWindowLayout();
   if (useIsWide()) return null;
   return (
     <View style={styles.footer}>
+      {hasFade && (
+        <LinearGradient
+          colors={[applyAlpha(colors.background, 0), colors.background]}
+          locations={[0, 0.3]}
+          style={styles.fade}
+        />
+      )}
       <Button
         size={isShort ? 'medium' : 'large'}
         variant="primary"
@@ -52,5 +67,6 @@ export function NewWheelFooter({ onNew }: Pick<LibraryHeaderProps, 'onNew'>): Re
 
 const useStyles = createStylesHook(({ spacing }) => ({
   actions: { flexDirection: 'row', gap: spacing.sm },
+  fade: { ...StyleSheet.absoluteFill, top: -spacing.xxl, pointerEvents: 'none' },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

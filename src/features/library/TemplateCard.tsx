@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../components';
+import { Icon, Text, Touchable, useWindowLayout } from '../../components';
 import type { Template } from '../../domain/templates';
 import { createStylesHook, useTheme } from '../../theme';
 import { WheelTile } from '../themePicker';
@@ -15,6 +15,7 @@ interface TemplateCardProps {
 export function TemplateCard({ template, onPress }: TemplateCardProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
+  const { isLandscape, isShort } = useWindowLayout();
   const segments = useMemo(() => computeTemplateSegments(template, theme), [template, theme]);
   return (
     <Touchable
@@ -23,7 +24,7 @@ export function TemplateCard({ template, onPress }: TemplateCardProps): ReactNod
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.picture}>
+      <View style={[styles.picture, isLandscape && isShort && styles.shortPicture]}>
         <WheelTile
           themeIndex={theme.index}
           segments={segments}
@@ -55,7 +56,8 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow.card,
   },
-  picture: { aspectRatio: 1.45, overflow: 'hidden', borderRadius: radius.md },
+  picture: { aspectRatio: 1.3, overflow: 'hidden', borderRadius: radius.md },
+  shortPicture: { aspectRatio: 2 },
   texts: { gap: spacing.xxs, padding: spacing.sm },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },

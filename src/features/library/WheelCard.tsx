@@ -33,12 +33,10 @@ export const WheelCard = memo(function WheelCard({
   const segments = useMemo(() => computeSegments(wheel), [wheel]);
   const optionCountLabel = formatCount(wheel.options.length, 'option');
   const statuses = listWheelStatuses(wheel);
-  const labels = [
-    wheel.name,
-    optionCountLabel,
-    lastSpinLabel,
-    ...statuses.map(({ label }) => label),
-  ];
+  const hasCountdown = wheel.lockExpiresAt !== null;
+  const labels = [wheel.name, optionCountLabel, lastSpinLabel];
+  if (hasCountdown) labels.push('Counting down to unlock');
+  labels.push(...statuses.map(({ label }) => label));
 
   function openMenu(): void {
     onOpenMenu(wheel, menuButtonRef.current);
@@ -67,12 +65,12 @@ export const WheelCard = memo(function WheelCard({
             <Text variant="caption" tone="muted">
               {optionCountLabel} · {lastSpinLabel}
             </Text>
-            {statuses.length > 0 && (
+            {(hasCountdown || statuses.length > 0) && (
               <View style={styles.pills}>
+                <LockCountdown wheel={wheel} />
                 {statuses.map((status) => (
                   <Pill key={status.label} {...status} />
                 ))}
-                <LockCountdown wheel={wheel} />
               </View>
             )}
           </View>

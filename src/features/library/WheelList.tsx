@@ -99,7 +99,7 @@ export function WheelList({ onOpen }: { onOpen(wheelId: string): void }): ReactN
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   header: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.md },
   emptyCell: { flex: 1 },

@@ -1,9 +1,9 @@
 import { computeSegments, type Segment } from '../../domain/segments';
-import { createTemplateContent, type Template } from '../../domain/templates';
+import { createTemplateContent, type TemplateSource } from '../../domain/templates';
 import type { Theme } from '../../theme';
 
 /** Returns the segments of the wheel that `template` would create in `theme`. */
-export function computeTemplateSegments(template: Template, theme: Theme): Segment[] {
+export function computeTemplateSegments(template: TemplateSource, theme: Theme): Segment[] {
   const content = createTemplateContent(template, theme);
   return computeSegments({
     ...content,

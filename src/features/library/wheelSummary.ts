@@ -27,14 +27,21 @@ export function formatLastSpin(lastSpunAt: string | null, nowMs: number): string
 }
 
 /** Returns the pills of a wheel's card. */
-export function listWheelStatuses({ locked, imported, options }: Wheel): WheelStatus[] {
+export function listWheelStatuses({
+  locked,
+  lockExpiresAt,
+  imported,
+  options,
+}: Wheel): WheelStatus[] {
   const { eligibleCount, enabledCount } = countPool(options);
   const statuses: WheelStatus[] = [];
-  if (locked) statuses.push({ label: 'Locked', icon: 'lock', tone: 'accent' });
+  // A running countdown has its own pill.
+  if (locked && lockExpiresAt === null)
+    statuses.push({ label: 'Locked', icon: 'lock', tone: 'accent' });
   if (imported) statuses.push({ label: 'Imported', icon: 'tray-arrow-down', tone: 'accent' });
   if (eligibleCount < enabledCount) {
     const label = `${eligibleCount} of ${enabledCount} left`;
-    statuses.push({ label, icon: 'chart-donut', tone: 'muted' });
+    statuses.push({ label, icon: 'chart-pie', tone: 'muted' });
   }
   return statuses;
 }

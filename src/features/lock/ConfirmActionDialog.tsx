@@ -23,8 +23,8 @@ export function ConfirmActionDialog({
   return (
     <Dialog
       visible={visible}
-      title="This wheel is locked"
-      message={`“${wheel.name}” has no PIN, so just confirm that you mean it.`}
+      title={`${actionLabel}?`}
+      message={`“${wheel.name}” is locked without a PIN. Confirm to continue.`}
       onClose={() => onClose(null)}
     >
       <Button

@@ -12,7 +12,7 @@ const STATUSES = {
     title: `Choose a ${PIN_LENGTH}-digit PIN`,
     detail: 'Anyone can still spin. Changes will need the PIN.',
   },
-  repeat: { title: 'Enter it again', detail: 'The same digits, to be sure of them.' },
+  repeat: { title: 'Enter it again', detail: 'Repeat the same digits to confirm.' },
   mismatch: { title: "The PINs didn't match", detail: 'Choose a PIN again.', isError: true },
 } satisfies Record<string, PinStatus>;
 
@@ -24,6 +24,7 @@ export function CreateLockSheet({ wheel, actionLabel, visible, onClose }: Prompt
   const runAction = useRunAction();
   const showToast = useToast();
   const [step, setStep] = useState<Step>({ name: 'choose' });
+  const [restartCount, setRestartCount] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
 
   async function lockWheel(pin: string | null): Promise<void> {
@@ -48,6 +49,11 @@ export function CreateLockSheet({ wheel, actionLabel, visible, onClose }: Prompt
     return true;
   }
 
+  function restartEntry(): void {
+    setStep({ name: 'choose' });
+    setRestartCount(restartCount + 1);
+  }
+
   return (
     <BottomSheet
       visible={visible}
@@ -55,9 +61,14 @@ export function CreateLockSheet({ wheel, actionLabel, visible, onClose }: Prompt
       subtitle={wheel.name}
       onClose={() => onClose(null)}
     >
-      <PinEntry icon="lock-plus" status={STATUSES[step.name]} onSubmit={submitPin}>
+      <PinEntry
+        key={restartCount}
+        icon="lock-plus"
+        status={STATUSES[step.name]}
+        onSubmit={submitPin}
+      >
         {step.name === 'repeat' ? (
-          <Button size="small" label="Start over" onPress={() => setStep({ name: 'choose' })} />
+          <Button size="small" label="Start over" onPress={restartEntry} />
         ) : (
           <Button
             size="small"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { BottomSheet, Button, Text, useConfirm, useToast } from '../../components';
 import { useActions } from '../../data';
@@ -9,7 +9,11 @@ import { PinEntry, type PinStatus } from './PinEntry';
 import type { PromptProps } from './promptProps';
 import { useCountdownLabel, usePinDelaySeconds } from './useCountdown';
 
-function getPinStatus(failedPinCount: number, delaySeconds: number): PinStatus {
+function getPinStatus(
+  failedPinCount: number,
+  delaySeconds: number,
+  hasRejectedPin: boolean,
+): PinStatus {
   if (delaySeconds > 0) {
     return {
       title: 'Too many wrong PINs',
@@ -17,11 +21,13 @@ function getPinStatus(failedPinCount: number, delaySeconds: number): PinStatus {
       isError: true,
     };
   }
-  if (failedPinCount > 0) {
-    const attempts = formatCount(MAX_PIN_ATTEMPTS - failedPinCount, 'attempt');
-    return { title: 'Wrong PIN', detail: `${attempts} left before a short wait.`, isError: true };
-  }
-  return { title: 'Enter the PIN', detail: 'This wheel is locked.' };
+  if (failedPinCount === 0) return { title: 'Enter the PIN', detail: 'This wheel is locked.' };
+  const attempts = formatCount(MAX_PIN_ATTEMPTS - failedPinCount, 'attempt');
+  return {
+    title: hasRejectedPin ? 'Wrong PIN' : 'Enter the PIN',
+    detail: `${attempts} left before a short wait.`,
+    isError: hasRejectedPin,
+  };
 }
 
 /** The prompt of a lock with a PIN. */
@@ -30,6 +36,7 @@ export function EnterPinSheet({ wheel, actionLabel, visible, onClose }: PromptPr
   const runAction = useRunAction();
   const confirm = useConfirm();
   const showToast = useToast();
+  const [hasRejectedPin, setHasRejectedPin] = useState(false);
   const delaySeconds = usePinDelaySeconds(wheel);
   const countdownLabel = useCountdownLabel(wheel);
 
@@ -37,9 +44,9 @@ export function EnterPinSheet({ wheel, actionLabel, visible, onClose }: PromptPr
     let isGranted = false;
     await runAction(async () => {
       const result = await actions.verifyPin(wheel.id, pin);
-      if (result.status !== 'granted') return;
-      isGranted = true;
-      onClose(result.grant);
+      isGranted = result.status === 'granted';
+      setHasRejectedPin(!isGranted);
+      if (result.status === 'granted') onClose(result.grant);
     });
     return isGranted;
   }
@@ -67,7 +74,7 @@ export function EnterPinSheet({ wheel, actionLabel, visible, onClose }: PromptPr
     >
       <PinEntry
         icon={delaySeconds > 0 ? 'timer-sand' : 'lock'}
-        status={getPinStatus(wheel.failedPinCount, delaySeconds)}
+        status={getPinStatus(wheel.failedPinCount, delaySeconds, hasRejectedPin)}
         disabled={delaySeconds > 0}
         onSubmit={submitPin}
       >
@@ -80,7 +87,7 @@ export function EnterPinSheet({ wheel, actionLabel, visible, onClose }: PromptPr
           />
         ) : (
           <Text variant="caption" tone="muted" centered>
-            {countdownLabel}. The PIN cancels the countdown.
+            {countdownLabel}. The PIN cancels this.
           </Text>
         )}
       </PinEntry>

@@ -14,7 +14,11 @@ export function LockBanner({ wheel }: { wheel: Wheel }): ReactNode {
     <Banner
       icon={countdownLabel === null ? 'lock' : 'lock-clock'}
       title="This wheel is locked"
-      message={countdownLabel ?? 'Unlock it to make changes.'}
+      message={
+        countdownLabel === null
+          ? 'Unlock it to make changes.'
+          : `${countdownLabel}. The PIN cancels this.`
+      }
       action={{ label: 'Unlock', onPress: () => void toggleLock(wheel.id) }}
     />
   );

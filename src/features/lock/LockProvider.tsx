@@ -6,6 +6,13 @@ import { useRunAction } from '../errors';
 import { LockPrompt, type LockRequest } from './LockPrompt';
 import { useLockExpiry } from './useLockExpiry';
 
+interface Prompt {
+  id: number;
+  request: LockRequest;
+  visible: boolean;
+  onClose(grant: LockGrant | null): void;
+}
+
 type OpenPrompt = (request: LockRequest) => Promise<LockGrant | null>;
 
 const PromptContext = createContext<OpenPrompt | null>(null);
@@ -13,13 +20,8 @@ const PromptContext = createContext<OpenPrompt | null>(null);
 /** Hosts the PIN prompt, and releases locks whose countdown has ended. */
 export function LockProvider({ children }: { children: ReactNode }): ReactNode {
   // A closed prompt stays in state, so that its content remains during the closing transition.
-  const [prompt, setPrompt] = useState<{
-    id: number;
-    request: LockRequest;
-    visible: boolean;
-    onClose(grant: LockGrant | null): void;
-  } | null>(null);
-  const latestPromptRef = useRef<typeof prompt>(null);
+  const [prompt, setPrompt] = useState<Prompt | null>(null);
+  const latestPromptRef = useRef<Prompt>(null);
   useLockExpiry();
 
   const openPrompt = useCallback<OpenPrompt>(

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Icon, Text, useWindowLayout, type IconName } from '../../components';
@@ -43,11 +43,11 @@ export function PinEntry({
   const isSubmitting = digits.length === PIN_LENGTH;
   const isSideBySide = isLandscape && isShort;
 
-  // The detail can change every second, so only a new title or a rejection is announced.
-  const announceStatus = useEffectEvent(() =>
-    AccessibilityInfo.announceForAccessibility(`${status.title}. ${status.detail}`),
-  );
-  useEffect(() => announceStatus(), [status.title, rejectionCount]);
+  // While the keypad is disabled the detail changes every second, which is too often to announce.
+  const announcement = disabled ? status.title : `${status.title}. ${status.detail}`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   async function appendDigit(digit: string): Promise<void> {
     if (isSubmitting) return;
