@@ -39,7 +39,10 @@ export function EmptyLibrary({ onCreated }: { onCreated(wheelId: string): void }
     <ScrollView contentContainerStyle={styles.content}>
       <StorageBanner />
       <View style={[styles.body, isShort && styles.shortBody, isLandscape && styles.landscapeBody]}>
-        <View onLayout={handleStageLayout} style={[styles.stage, isLandscape && styles.sideStage]}>
+        <View
+          onLayout={handleStageLayout}
+          style={[styles.stage, isLandscape ? styles.sideStage : styles.topStage]}
+        >
           {stageSize && (
             <View style={styles.wheel}>
               <WheelThumbnail
@@ -80,8 +83,9 @@ const useStyles = createStylesHook(({ spacing }) => ({
   body: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.md },
   shortBody: { gap: spacing.sm, paddingVertical: spacing.xs },
   landscapeBody: { flexDirection: 'row', gap: spacing.xl },
-  stage: { flexGrow: 1, minHeight: WHEEL_SIZE.min, maxHeight: WHEEL_SIZE.max },
-  sideStage: { flexBasis: 0, maxHeight: '100%', maxWidth: 520 },
+  stage: { flexGrow: 1, minHeight: WHEEL_SIZE.min },
+  topStage: { maxHeight: WHEEL_SIZE.max },
+  sideStage: { flexBasis: 0, maxWidth: 520 },
   // The wheel is out of the flow, so that its size follows the stage and never the reverse.
   wheel: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   invitation: { alignSelf: 'center', gap: spacing.xs, maxWidth: 460 },

@@ -10,7 +10,7 @@ import type { PromptProps } from './promptProps';
 const STATUSES = {
   choose: {
     title: `Choose a ${PIN_LENGTH}-digit PIN`,
-    detail: 'Anyone can still spin. Changes will need the PIN.',
+    detail: "Changes will need it. Spins won't.",
   },
   repeat: { title: 'Enter it again', detail: 'Repeat the same digits to confirm.' },
   mismatch: { title: "The PINs didn't match", detail: 'Choose a PIN again.', isError: true },
