@@ -107,7 +107,7 @@ describe('the wheel list', () => {
     ['landscape', 2],
     ['tablet', 3],
     ['tabletLandscape', 4],
-  ])('on a %s has %i columns', async (device, expectedCount) => {
+  ])('at the %s size has a column count of %i', async (device, expectedCount) => {
     const page = await openApp({ device, wheels: createWheels(6) });
 
     expect(await countColumns(page)).toBe(expectedCount);

@@ -12,6 +12,11 @@ import { WheelTile } from '../themePicker';
 import type { OpenWheelMenu } from './useWheelMenu';
 import { listWheelStatuses } from './wheelSummary';
 
+const LONG_PRESS_MS = 450;
+
+/** A Pressable skips `onPress` after a long press only if it has an `onLongPress`. */
+function suppressPress(): void {}
+
 interface WheelCardProps {
   wheel: Wheel;
   lastSpinLabel: string;
@@ -44,6 +49,7 @@ export const WheelCard = memo(function WheelCard({
 
   const longPressGesture = Gesture.LongPress()
     .withTestId(`long-press-${wheel.id}`)
+    .minDuration(LONG_PRESS_MS)
     .runOnJS(true)
     .onStart(openMenu);
 
@@ -53,6 +59,8 @@ export const WheelCard = memo(function WheelCard({
         <Touchable
           aria-label={labels.join(', ')}
           onPress={() => onOpen(wheel.id)}
+          onLongPress={suppressPress}
+          delayLongPress={LONG_PRESS_MS}
           style={[styles.card, !isStacked && styles.rowCard]}
         >
           <View style={[styles.picture, isStacked ? styles.topPicture : styles.sidePicture]}>
