@@ -58,7 +58,12 @@ function createHistory(theme: number, prizeOverrides = {}): AppOptions {
 
 function createManyWheels(): AppOptions {
   const wheels = Array.from({ length: 40 }, (_, index) =>
-    createWheel({ id: `wheel-${index}`, name: `Class ${1 + (index >> 1)}`, theme: index % 7 }),
+    createWheel({
+      id: `wheel-${index}`,
+      name: `Class ${1 + (index >> 1)}`,
+      theme: index % 7,
+      createdAt: new Date(index * 1000).toISOString(),
+    }),
   );
   const draws = wheels.map(({ id, name }) => createDraw({ id, wheelId: id, wheelName: name }));
   return { wheels, draws };
@@ -122,7 +127,7 @@ export const scenes: Scene[] = [
     createOptions: createManyWheels,
     async prepare(page) {
       await openFilter(page);
-      await page.getByLabel('Search wheels').fill('Lunch');
+      await page.getByRole('textbox', { name: 'Search wheels' }).fill('Lunch');
     },
   },
   {

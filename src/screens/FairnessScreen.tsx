@@ -6,7 +6,7 @@ import type { StackProps } from '../navigation/routes';
 
 export function FairnessScreen({ navigation }: StackProps<'Fairness'>): ReactNode {
   return (
-    <Screen>
+    <Screen insetsBottom={false}>
       <Header title="How the draw works" onBack={navigation.goBack} />
       <FairnessGuide />
     </Screen>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header, Screen } from '../components';
 import { HistoryView } from '../features/history';
@@ -7,12 +8,14 @@ import { WheelScope } from './WheelScope';
 
 export function WheelHistoryScreen({ navigation, route }: StackProps<'WheelHistory'>): ReactNode {
   const { wheelId } = route.params;
+  const insets = useSafeAreaInsets();
   return (
     <WheelScope wheelId={wheelId}>
       {() => (
-        <Screen>
+        <Screen insetsBottom={false}>
           <HistoryView
             initialWheelId={wheelId}
+            bottomInset={insets.bottom}
             renderHeader={(action) => (
               <Header title="History" onBack={navigation.goBack} action={action} />
             )}

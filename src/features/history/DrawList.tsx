@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { ActivityIndicator, FlatList, View } from 'react-native';
 
+import { Banner } from '../../components';
 import { getDayBoundaries } from '../../domain/historyDays';
 import { createStylesHook, useTheme } from '../../theme';
 import { DrawRow } from './DrawRow';
@@ -9,11 +10,12 @@ import { useDrawFormatter } from './useDrawFormatter';
 
 interface DrawListProps {
   state: HistoryFeedState;
+  bottomInset: number;
   onEndReached(): void;
 }
 
-export function DrawList({ state, onEndReached }: DrawListProps): ReactNode {
-  const { draws, wheels, nextCursor, todayMs } = state;
+export function DrawList({ state, bottomInset, onEndReached }: DrawListProps): ReactNode {
+  const { draws, wheels, nextCursor, unreadablePageCount, todayMs } = state;
   const { colors } = useTheme();
   const styles = useStyles();
   const formatter = useDrawFormatter();
@@ -34,6 +36,18 @@ export function DrawList({ state, onEndReached }: DrawListProps): ReactNode {
         />
       )}
       onEndReached={onEndReached}
+      ListHeaderComponent={
+        unreadablePageCount === 0 ? null : (
+          <View style={styles.banner}>
+            <Banner
+              tone="danger"
+              icon="alert-circle"
+              title="Some draws couldn't be read"
+              message="They are not shown, and have not been deleted."
+            />
+          </View>
+        )
+      }
       ListFooterComponent={
         nextCursor === null ? null : (
           <ActivityIndicator
@@ -43,12 +57,13 @@ export function DrawList({ state, onEndReached }: DrawListProps): ReactNode {
           />
         )
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
     />
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { paddingTop: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  banner: { marginBottom: spacing.lg },
+  footer: { paddingVertical: spacing.lg },
 }));

@@ -7,7 +7,7 @@ import type { DayBoundaries, DrawFormatter } from '../../domain/historyDays';
 import type { Option } from '../../domain/wheel';
 import { createStylesHook, getLabelColor, useTheme } from '../../theme';
 
-const RETURNED_LABEL = 'Put back';
+const RETURNED_LABEL = 'Returned';
 
 interface DrawRowProps extends DayBoundaries {
   draw: Draw;
@@ -84,7 +84,7 @@ export const DrawRow = memo(function DrawRow({
 });
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
-  day: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
+  day: { paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -97,6 +97,7 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   lastRow: {
+    marginBottom: spacing.xl,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radius.lg,
     borderBottomRightRadius: radius.lg,

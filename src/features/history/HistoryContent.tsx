@@ -9,11 +9,17 @@ import type { HistoryFeed, HistoryFeedState } from './historyFeed';
 interface HistoryContentProps {
   state: HistoryFeedState;
   feed: HistoryFeed;
+  bottomInset: number;
   onSpin(): void;
 }
 
 /** The draws, or the state that explains why none are shown. */
-export function HistoryContent({ state, feed, onSpin }: HistoryContentProps): ReactNode {
+export function HistoryContent({
+  state,
+  feed,
+  bottomInset,
+  onSpin,
+}: HistoryContentProps): ReactNode {
   const { status, filter, filters, draws, unreadablePageCount, historyRevision } = state;
   const { colors } = useTheme();
 
@@ -39,6 +45,7 @@ export function HistoryContent({ state, feed, onSpin }: HistoryContentProps): Re
         // Another filter or a changed history starts at the newest draw.
         key={`${filter.wheelId}/${historyRevision}`}
         state={state}
+        bottomInset={bottomInset}
         onEndReached={() => void feed.loadNextBatch()}
       />
     );
@@ -55,11 +62,7 @@ export function HistoryContent({ state, feed, onSpin }: HistoryContentProps): Re
     );
   }
   return (
-    <EmptyState
-      icon="history"
-      title="No spins yet"
-      message="Every winner is recorded here, with its time and its wheel."
-    >
+    <EmptyState icon="history" title="No spins yet" message="Every winner will be listed here.">
       <Button variant="primary" label="Spin a wheel" onPress={onSpin} />
     </EmptyState>
   );

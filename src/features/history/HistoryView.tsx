@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Banner, Surface } from '../../components';
+import { Surface, Text } from '../../components';
 import { createStylesHook } from '../../theme';
 import { StorageBanner } from '../errors';
 import { ClearButton } from './ClearButton';
@@ -11,22 +11,30 @@ import { FilterList } from './FilterList';
 import { HistoryContent } from './HistoryContent';
 import { useHistoryFeed } from './useHistoryFeed';
 
-/** From this window width the filters stay open beside the draws. */
+/** From this window width, at the normal text size, the filters stay open beside the draws. */
 const SIDEBAR_MIN_WIDTH = 660;
 
 interface HistoryViewProps {
   /** The filter to start on. Null selects every wheel. */
   initialWheelId: string | null;
+  /** The height of the home bar, if the list scrolls behind it. */
+  bottomInset?: number;
   renderHeader(action: ReactNode): ReactNode;
   /** Leads from the empty history to a wheel. */
   onSpin(): void;
 }
 
-export function HistoryView({ initialWheelId, renderHeader, onSpin }: HistoryViewProps): ReactNode {
+export function HistoryView({
+  initialWheelId,
+  bottomInset = 0,
+  renderHeader,
+  onSpin,
+}: HistoryViewProps): ReactNode {
   const styles = useStyles();
-  const hasSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= SIDEBAR_MIN_WIDTH * Math.max(1, fontScale);
   const [state, feed] = useHistoryFeed(initialWheelId);
-  const { status, filter, filters, draws, unreadablePageCount } = state;
+  const { status, filter, filters, hasUnfinishedOperation } = state;
   const hasControls = status === 'loaded' && filters.some(({ drawCount }) => drawCount > 0);
   const filterProps = {
     filters,
@@ -39,36 +47,35 @@ export function HistoryView({ initialWheelId, renderHeader, onSpin }: HistoryVie
       {renderHeader(
         hasControls && (
           <View style={styles.actions}>
-            {hasSidebar && <ClearButton filter={filter} />}
+            {isWide && <ClearButton filter={filter} />}
             <ExportButton filter={filter} />
           </View>
         ),
       )}
       <View style={styles.columns}>
-        {hasControls && hasSidebar && (
-          <Surface style={styles.sidebar}>
-            <FilterList {...filterProps} />
-          </Surface>
+        {hasControls && isWide && (
+          <View style={[styles.sidebar, { marginBottom: bottomInset }]}>
+            <Text role="heading" variant="overline" tone="muted" style={styles.sidebarTitle}>
+              Filter by wheel
+            </Text>
+            <Surface style={styles.sidebarCard}>
+              <FilterList {...filterProps} />
+            </Surface>
+          </View>
         )}
         <View style={styles.main}>
-          <View style={styles.toolbar}>
-            {hasControls && !hasSidebar && (
-              <View style={styles.actions}>
-                <FilterButton {...filterProps} />
-                <ClearButton filter={filter} />
-              </View>
-            )}
-            <StorageBanner />
-            {draws.length > 0 && unreadablePageCount > 0 && (
-              <Banner
-                tone="danger"
-                icon="alert-circle"
-                title="Some draws couldn't be read"
-                message="They are not shown, and have not been deleted."
-              />
-            )}
-          </View>
-          <HistoryContent state={state} feed={feed} onSpin={onSpin} />
+          {hasControls && !isWide && (
+            <View style={[styles.actions, styles.toolbar]}>
+              <FilterButton {...filterProps} />
+              <ClearButton filter={filter} />
+            </View>
+          )}
+          {hasUnfinishedOperation && (
+            <View style={styles.toolbar}>
+              <StorageBanner />
+            </View>
+          )}
+          <HistoryContent state={state} feed={feed} bottomInset={bottomInset} onSpin={onSpin} />
         </View>
       </View>
     </>
@@ -79,14 +86,15 @@ const useStyles = createStylesHook(({ spacing }) => ({
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   columns: { flex: 1, flexDirection: 'row' },
   sidebar: {
-    alignSelf: 'flex-start',
-    width: '36%',
-    maxWidth: 340,
-    maxHeight: '96%',
-    marginStart: spacing.lg,
-    padding: 0,
-    overflow: 'hidden',
+    width: '38%',
+    maxWidth: 356,
+    gap: spacing.sm,
+    paddingStart: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
-  main: { flex: 1 },
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  sidebarTitle: { paddingHorizontal: spacing.xs },
+  sidebarCard: { flexShrink: 1, padding: 0, overflow: 'hidden' },
+  main: { flex: 1, gap: spacing.md },
+  toolbar: { paddingHorizontal: spacing.lg },
 }));

@@ -18,13 +18,14 @@ export interface HistoryFeedState extends HistoryBatch {
   wheels: Readonly<Record<string, Wheel>>;
   /** Null until the first load. */
   historyRevision: number | null;
+  hasUnfinishedOperation: boolean;
   todayMs: number;
 }
 
 /** Changes only when one of its methods is called, so a hidden screen costs nothing. */
 export interface HistoryFeed {
   store: StoreApi<HistoryFeedState>;
-  /** Reads what has changed since the last load. The loaded draws stay if the history is the same. */
+  /** Reads what has changed. The loaded draws stay if the history is the same. */
   refresh(): Promise<void>;
   /** Reads the newest batch again. */
   reload(): Promise<void>;
@@ -42,12 +43,14 @@ export function createHistoryFeed(
     filters: [],
     wheels: {},
     historyRevision: null,
+    hasUnfinishedOperation: false,
     todayMs: startOfDay(Date.now()).getTime(),
     draws: [],
     nextCursor: null,
     unreadablePageCount: 0,
   }));
   let selectedWheelId = initialWheelId;
+  /** The only read whose result still applies. */
   let activeRead: object | null = null;
 
   /** Applies the result of `read`, unless a later read has started in the meantime. */
@@ -61,7 +64,7 @@ export function createHistoryFeed(
 
   function load({ keepsDraws }: { keepsDraws: boolean }): Promise<void> {
     return applyRead(async () => {
-      const { wheels, historyRevision } = data.getState();
+      const { wheels, historyRevision, hasUnfinishedOperation } = data.getState();
       const historyWheels = await actions.listHistoryWheels();
       const filters = buildFilters(historyWheels, wheels, [initialWheelId, selectedWheelId]);
       const filter = findFilter(filters, selectedWheelId);
@@ -72,7 +75,15 @@ export function createHistoryFeed(
         current.historyRevision === historyRevision &&
         current.filter.wheelId === filter.wheelId;
       const batch = isListCurrent ? {} : await actions.readHistory(filter.wheelId);
-      return { ...batch, status: 'loaded', filter, filters, wheels, historyRevision };
+      return {
+        ...batch,
+        status: 'loaded',
+        filter,
+        filters,
+        wheels,
+        historyRevision,
+        hasUnfinishedOperation,
+      };
     });
   }
 

@@ -52,15 +52,17 @@ export function useHistoryExport(
     setIsOpen(false);
   }
 
-  /** Resolves to null if the user withholds a PIN or declines an incomplete export. */
+  /** Resolves to null if the user cancels, withholds a PIN or declines an incomplete export. */
   async function prepareCsv(signal: AbortSignal): Promise<HistoryCsv | null> {
     const wheels = await actions.findWheelsWithDraws(wheelId);
     const grants = await requestGrants(wheels.filter(areOddsProtected), 'Export history');
-    if (!grants) return null;
+    if (!grants || signal.aborted) return null;
+    const showProgress = (drawCount: number): void => setStep({ name: 'progress', drawCount });
+    showProgress(0);
     const csv = await buildHistoryCsv(actions, wheelId, {
       grants,
       signal,
-      onProgress: (drawCount) => setStep({ name: 'progress', drawCount }),
+      onProgress: showProgress,
     });
     if (csv.unreadablePageCount === 0) return csv;
     const isConfirmed = await confirm({

@@ -7,27 +7,39 @@ import { createStylesHook } from '../../theme';
 const TWO_COLUMN_MIN_WIDTH = 660;
 
 interface ColumnsPageProps {
+  /** Spans both columns, above them. */
+  header: ReactNode;
   firstColumn: ReactNode;
   secondColumn: ReactNode;
+  /** The height of the home bar, if the page scrolls behind it. */
+  bottomInset?: number;
 }
 
 /** A scrolling page whose columns sit side by side in a wide window, and stack otherwise. */
-export function ColumnsPage({ firstColumn, secondColumn }: ColumnsPageProps): ReactNode {
+export function ColumnsPage({
+  header,
+  firstColumn,
+  secondColumn,
+  bottomInset = 0,
+}: ColumnsPageProps): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= TWO_COLUMN_MIN_WIDTH * Math.max(1, fontScale);
-  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  const columnStyle = [styles.stack, isWide && styles.wideColumn];
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[styles.page, isWide && styles.widePage]}>
-      <View style={columnStyle}>{firstColumn}</View>
-      <View style={columnStyle}>{secondColumn}</View>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+      {header}
+      <View style={[styles.stack, isWide && styles.row, { marginBottom: bottomInset }]}>
+        <View style={columnStyle}>{firstColumn}</View>
+        <View style={columnStyle}>{secondColumn}</View>
+      </View>
     </ScrollView>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
   page: { gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
-  widePage: { flexDirection: 'row' },
-  column: { gap: spacing.xl },
+  stack: { gap: spacing.xl },
+  row: { flexDirection: 'row' },
   wideColumn: { flex: 1 },
 }));

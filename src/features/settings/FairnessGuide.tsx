@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Section, Surface, Text, type IconName } from '../../components';
+import { Icon, Section, Surface, Text, useWindowLayout, type IconName } from '../../components';
 import { createStylesHook, useTheme } from '../../theme';
 import { ColumnsPage } from './ColumnsPage';
 import { OddsExample } from './OddsExample';
@@ -49,7 +50,7 @@ const WHEEL_FACTS: readonly Fact[] = [
   {
     icon: 'history',
     title: 'Every draw is recorded',
-    text: "Spinning again keeps the draw, and a win that is put back stays in History, marked. An export shows each winner's real chance. The host can also clear the history.",
+    text: "Spinning again keeps the draw, and a win that is put back stays in History, marked as returned. An export shows each winner's real chance. The host can also clear the history.",
   },
 ];
 
@@ -75,10 +76,24 @@ function FactCard({ facts }: { facts: readonly Fact[] }): ReactNode {
   );
 }
 
-/** States the rules of domain/selection, segments and spinPlan for an audience. Change both together. */
+/** Describes domain/selection, segments and spinPlan to an audience, and must change with them. */
 export function FairnessGuide(): ReactNode {
+  const styles = useStyles();
+  const { isTablet } = useWindowLayout();
+  const insets = useSafeAreaInsets();
   return (
     <ColumnsPage
+      bottomInset={insets.bottom}
+      header={
+        <View style={styles.intro}>
+          <Text role="heading" variant={isTablet ? 'hero' : 'title'} tone="accent" centered>
+            Picked at random
+          </Text>
+          <Text tone="muted" centered>
+            The winner is drawn first. The wheel then reveals it.
+          </Text>
+        </View>
+      }
       firstColumn={
         <Section title="At every spin">
           <FactCard facts={SPIN_FACTS} />
@@ -95,6 +110,7 @@ export function FairnessGuide(): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
+  intro: { gap: spacing.xs, paddingTop: spacing.sm },
   card: { gap: spacing.xl },
   fact: { flexDirection: 'row', gap: spacing.md },
   badge: {

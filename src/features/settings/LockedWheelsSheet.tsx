@@ -11,9 +11,12 @@ interface LockedWheelsSheetProps {
   onContinue(): void;
 }
 
+interface LockedWheelListProps extends Pick<LockedWheelsSheetProps, 'onContinue'> {
+  onUnlock(wheelId: string): void;
+}
+
 /** Mounted only while the sheet is open, so that a spin does not render Settings. */
-function LockedWheelList({ onContinue }: Pick<LockedWheelsSheetProps, 'onContinue'>): ReactNode {
-  const toggleLock = useToggleLock();
+function LockedWheelList({ onUnlock, onContinue }: LockedWheelListProps): ReactNode {
   const wheels = useDataState((state) => state.wheels);
   const lockedWheels = Object.values(wheels).filter(({ locked }) => locked);
 
@@ -38,7 +41,7 @@ function LockedWheelList({ onContinue }: Pick<LockedWheelsSheetProps, 'onContinu
               Unlock
             </Text>
           }
-          onPress={() => void toggleLock(id)}
+          onPress={() => onUnlock(id)}
         />
       ))}
     </ListGroup>
@@ -50,6 +53,7 @@ export function LockedWheelsSheet({
   onClose,
   onContinue,
 }: LockedWheelsSheetProps): ReactNode {
+  const toggleLock = useToggleLock();
   return (
     <BottomSheet
       visible={visible}
@@ -57,7 +61,7 @@ export function LockedWheelsSheet({
       subtitle="Data can't be cleared while a wheel is locked."
       onClose={onClose}
     >
-      <LockedWheelList onContinue={onContinue} />
+      <LockedWheelList onUnlock={(wheelId) => void toggleLock(wheelId)} onContinue={onContinue} />
     </BottomSheet>
   );
 }

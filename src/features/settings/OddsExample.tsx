@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Surface, Text } from '../../components';
+import { Surface, Text, useWindowLayout } from '../../components';
 import { computeProbabilities, formatPercentage } from '../../domain/odds';
 import { computeSegments } from '../../domain/segments';
 import { createStylesHook, useTheme } from '../../theme';
@@ -9,7 +9,6 @@ import { WheelThumbnail } from '../wheel';
 import { createExampleOptions } from './createExampleOptions';
 
 const WEIGHTS = [2, 1, 1];
-const WHEEL_SIZE = 116;
 const PICTURES = [
   { caption: 'Odds shown', hiddenOdds: false },
   { caption: 'Odds hidden', hiddenOdds: true },
@@ -19,6 +18,7 @@ const PICTURES = [
 export function OddsExample(): ReactNode {
   const { palette } = useTheme();
   const styles = useStyles();
+  const wheelSize = useWindowLayout().isTablet ? 136 : 116;
   const options = createExampleOptions(palette.slice(0, WEIGHTS.length), WEIGHTS);
   const probabilities = computeProbabilities(options, 'weighted');
   return (
@@ -27,7 +27,7 @@ export function OddsExample(): ReactNode {
         {PICTURES.map(({ caption, hiddenOdds }) => (
           <View key={caption} style={styles.picture}>
             <WheelThumbnail
-              size={WHEEL_SIZE}
+              size={wheelSize}
               wheelStyle="classic"
               segments={computeSegments({ options, oddsMode: 'weighted', hiddenOdds })}
             />

@@ -20,14 +20,12 @@ export function SettingsView({ onOpenFairness }: { onOpenFairness(): void }): Re
 
   return (
     <ColumnsPage
+      header={<StorageBanner />}
       firstColumn={
-        <>
-          <StorageBanner />
-          <ThemeSection
-            themeIndex={defaultTheme}
-            onSelect={(themeIndex) => saveSettings({ defaultTheme: themeIndex })}
-          />
-        </>
+        <ThemeSection
+          themeIndex={defaultTheme}
+          onSelect={(themeIndex) => saveSettings({ defaultTheme: themeIndex })}
+        />
       }
       secondColumn={
         <>
