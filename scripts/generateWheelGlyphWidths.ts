@@ -2,8 +2,9 @@
 // npx tsx scripts/generateWheelGlyphWidths.ts
 
 import { readFile, writeFile } from 'node:fs/promises';
-import { chromium } from 'playwright-core';
 import { format, resolveConfig } from 'prettier';
+
+import { launchBrowser } from '../e2e/support/browser';
 
 const OUTPUT_PATH = 'src/features/wheel/face/glyphWidths.json';
 const FONT_PATHS = {
@@ -15,9 +16,7 @@ const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromChar
 /** Returns the advance of each printable ASCII character, in hundredths of an em. */
 async function measureFont(fontPath: string): Promise<number[]> {
   const fontData = await readFile(fontPath, 'base64');
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  const browser = await launchBrowser();
   try {
     const page = await browser.newPage();
     return await page.evaluate(

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useTheme, type BackdropKind } from '../../theme';
+import { useElementSize } from '../useElementSize';
 import type { Point } from './paths';
 import { ChalkMarks } from './scenes/ChalkMarks';
 import { FineGrid } from './scenes/FineGrid';
@@ -12,7 +13,6 @@ import { SoftDots } from './scenes/SoftDots';
 import { Spotlight } from './scenes/Spotlight';
 import { Sunburst } from './scenes/Sunburst';
 import type { SceneProps } from './scenes/types';
-import { useLayoutSize } from './useLayoutSize';
 
 const SCENES: Record<BackdropKind, ComponentType<SceneProps>> = {
   spotlight: Spotlight,
@@ -73,15 +73,17 @@ interface BackdropProps {
 /** The theme's static background. It fills its parent. */
 export function Backdrop({ focus = DEFAULT_FOCUS, intensity = 'stage' }: BackdropProps): ReactNode {
   const { colors } = useTheme();
-  const { size, onLayout } = useLayoutSize();
+  const [size, handleLayout] = useElementSize();
   return (
     <View
       aria-hidden
       style={[styles.root, { backgroundColor: colors.background }]}
-      onLayout={onLayout}
+      onLayout={handleLayout}
     >
       <View style={[StyleSheet.absoluteFill, styles[intensity]]}>
-        {size && <SceneDrawing {...size} focusX={focus.x} focusY={focus.y} />}
+        {size && size.width > 0 && size.height > 0 && (
+          <SceneDrawing {...size} focusX={focus.x} focusY={focus.y} />
+        )}
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
 export { Backdrop } from './Backdrop';
 export { GradientPath, type Gradient, type GradientStop } from './GradientPath';
 export * from './paths';
-export { useLayoutSize, type LayoutSize } from './useLayoutSize';

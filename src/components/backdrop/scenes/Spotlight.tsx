@@ -1,13 +1,29 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { createCirclePath, createPolygonPath, createSparklePath, type Point } from '../paths';
+import {
+  createCirclePath,
+  createPolygonPath,
+  createSparklePath,
+  getPolarPoint,
+  type Point,
+} from '../paths';
 import { createAreaPath, scatterShapes, SoftLight, VerticalFade } from './shared';
 import type { SceneProps } from './types';
 
 /** Nested cones of these relative widths give a beam its soft edge. */
 const BEAM_WIDTHS = [1, 0.95, 0.89, 0.82, 0.72, 0.58];
 const BEAM_COLOR = '#A48CFF';
+
+/** On the wheel's diagonals, where no text is: beside a title, a sparkle looks like an icon. */
+const SPARKLES = [
+  { distance: 228, angle: 48, radius: 8 },
+  { distance: 212, angle: 57, radius: 4 },
+  { distance: 232, angle: 133, radius: 5 },
+  { distance: 226, angle: 229, radius: 7 },
+  { distance: 238, angle: 222, radius: 3.5 },
+  { distance: 222, angle: 309, radius: 5 },
+];
 
 function createBeam(source: Point, target: Point, halfWidth: number): string {
   const end = { x: 2 * target.x - source.x, y: 2 * target.y - source.y };
@@ -59,7 +75,9 @@ export function Spotlight(scene: SceneProps): ReactNode {
         fillOpacity={0.34}
       />
       <Path
-        d={scatterShapes(scene, 160, 3, (center, size) => createSparklePath(3 + 5 * size, center))}
+        d={SPARKLES.map(({ distance, angle, radius }) =>
+          createSparklePath(radius, getPolarPoint(distance, angle, focus)),
+        ).join('')}
         fill={colors.rimLight}
         fillOpacity={0.3}
       />

@@ -88,6 +88,7 @@ export function VerticalFade({ color, fromY, toY, ...pathProps }: VerticalFadePr
         stops: [
           [0, color],
           [0.5, color, 0.36],
+          [0.8, color, 0.07],
           [1, color, 0],
         ],
       }}

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
-import { useLayoutSize, type LayoutSize } from '../../../components/backdrop';
+import { useElementSize, type Size } from '../../../components';
 import { computeContrast, useTheme, type Theme } from '../../../theme';
 import { layerStyles, SvgLayer } from '../SvgLayer';
 import { computePiecePose, createTrajectory } from './confettiMotion';
@@ -29,7 +29,7 @@ function getPieceColors({ colors, palette, scheme }: Theme): string[] {
   return [colors.accent, ...visibleColors];
 }
 
-interface PieceProps extends LayoutSize {
+interface PieceProps extends Size {
   index: number;
   color: string | undefined;
   progress: SharedValue<number>;
@@ -69,7 +69,7 @@ function Piece({ index, color, progress, ...size }: PieceProps): ReactNode {
   );
 }
 
-const Burst = memo(function Burst(size: LayoutSize): ReactNode {
+const Burst = memo(function Burst(size: Size): ReactNode {
   const colors = getPieceColors(useTheme());
   const progress = useSharedValue(0);
   useEffect(() => {
@@ -89,15 +89,15 @@ const Burst = memo(function Burst(size: LayoutSize): ReactNode {
 /** Fills its parent and plays one burst from the center when it mounts. */
 export function Confetti(): ReactNode {
   const isMotionReduced = useReducedMotion();
-  const { size, onLayout } = useLayoutSize();
+  const [size, handleLayout] = useElementSize();
   if (isMotionReduced) return null;
   return (
     <View
       aria-hidden
       style={[layerStyles.root, layerStyles.stack, styles.clip]}
-      onLayout={onLayout}
+      onLayout={handleLayout}
     >
-      {size && <Burst {...size} />}
+      {size && size.width > 0 && size.height > 0 && <Burst {...size} />}
     </View>
   );
 }

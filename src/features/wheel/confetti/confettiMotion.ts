@@ -1,4 +1,5 @@
-import { getNoise, type LayoutSize } from '../../../components/backdrop';
+import type { Size } from '../../../components';
+import { getNoise } from '../../../components/backdrop';
 import type { ConfettiSpec } from './confettiShapes';
 
 /** The golden angle, in radians, spreads any number of pieces evenly. */
@@ -6,6 +7,8 @@ const LAUNCH_ANGLE_STEP = 2.39996;
 /** Air resistance: the burst has covered 95% of its distance at a progress of 3 / DRAG. */
 const DRAG = 13;
 const FADE_START = 0.72;
+/** The burst is aimed against gravity, by this share of the height. */
+const BURST_OFFSETS = { [1]: -0.24, [-1]: 0.08 };
 
 /** One piece's path, in points from the center of the view. */
 interface Trajectory {
@@ -29,14 +32,14 @@ interface PiecePose {
 
 export function createTrajectory(
   index: number,
-  { width, height }: LayoutSize,
-  gravity: number,
+  { width, height }: Size,
+  gravity: ConfettiSpec['gravity'],
 ): Trajectory {
   const launchAngle = index * LAUNCH_ANGLE_STEP;
   const power = 0.4 + 0.6 * getNoise(index, 1);
   return {
     burstX: Math.cos(launchAngle) * power * width * 0.56,
-    burstY: (Math.sin(launchAngle) * power * 0.4 - gravity * 0.24) * height,
+    burstY: (Math.sin(launchAngle) * power * 0.4 + BURST_OFFSETS[gravity]) * height,
     fallDistance: gravity * height * (0.5 + 0.4 * getNoise(index, 2)),
     swayDistance: Math.min(width, height) * 0.035,
     turn: (index % 2 === 0 ? 1 : -1) * (6 + 9 * getNoise(index, 3)),

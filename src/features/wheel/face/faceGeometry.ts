@@ -18,13 +18,9 @@ export function getMiddleAngle({ startAngle, endAngle }: AngleRange): number {
   return (startAngle + endAngle) / 2;
 }
 
-export function isDense(segmentCount: number): boolean {
-  return segmentCount > DENSE_SEGMENT_COUNT;
-}
-
 /** Returns the radius within which a dense wheel's colors fade toward the hub, or 0. */
 export function getCenterFadeRadius(segmentCount: number, { faceRadius }: StyleSpec): number {
-  return isDense(segmentCount) ? faceRadius * (0.34 + segmentCount * 0.004) : 0;
+  return segmentCount > DENSE_SEGMENT_COUNT ? faceRadius * (0.34 + segmentCount * 0.004) : 0;
 }
 
 /** Returns the ring that is clear of the hub, the center fade and the pointer. */
@@ -38,6 +34,13 @@ export function getLabelRadii(segmentCount: number, spec: StyleSpec): RingRadii 
 /** Returns the smallest label size in wheel units. `scale` is in points per unit. */
 export function getMinFontSize(scale: number): number {
   return Math.max(MIN_FONT_SIZE_POINTS / scale, MIN_FONT_SIZE_UNITS);
+}
+
+/** Returns the width of the line between two segments, thin enough to leave a 1° segment visible. */
+export function getDividerWidth(before: AngleRange, after: AngleRange): number {
+  const arc = Math.min(getArc(before), getArc(after));
+  if (arc < 9) return 0.15;
+  return arc < 20 ? 0.4 : 0.7;
 }
 
 /** Returns the radius of the peg between two segments, reduced so that neighbors do not overlap. */
