@@ -7,7 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { COMPACT_FONT_SCALE, getToneColor, MAX_FONT_SCALE, Text, type TextProps } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const VARIANT_TONES = {
+const LOOK_TONES = {
+  inactive: 'muted',
   primary: 'onAccent',
   secondary: 'default',
   quiet: 'muted',
@@ -17,7 +18,7 @@ const VARIANT_TONES = {
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
-  variant?: keyof typeof VARIANT_TONES;
+  variant?: 'primary' | 'secondary' | 'quiet' | 'danger';
   size?: 'small' | 'medium' | 'large';
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -37,7 +38,9 @@ export function Button({
 }: ButtonProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
-  const tone = VARIANT_TONES[variant];
+  // A faded accent looks muddy, so a disabled primary button takes the neutral look instead.
+  const look = disabled && variant === 'primary' ? 'inactive' : variant;
+  const tone = LOOK_TONES[look];
   const color = getToneColor(theme, tone);
   return (
     <Touchable
@@ -45,16 +48,9 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       {...props}
-      style={[
-        styles.base,
-        styles[size],
-        styles[variant],
-        disabled && styles.withoutGlow,
-        isBusy && styles.busy,
-        style,
-      ]}
+      style={[styles.base, styles[size], styles[look], isBusy && styles.busy, style]}
     >
-      {variant === 'primary' && (
+      {look === 'primary' && (
         <LinearGradient
           colors={[theme.colors.accentLight, theme.colors.accent]}
           locations={[0, 0.6]}
@@ -97,7 +93,12 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
   secondary: { backgroundColor: colors.surfaceRaised, borderWidth: 1, borderColor: colors.border },
   quiet: { paddingHorizontal: spacing.md },
   danger: { backgroundColor: colors.dangerSoft, borderWidth: 1, borderColor: colors.danger },
-  withoutGlow: { boxShadow: [] },
+  inactive: {
+    opacity: 1,
+    backgroundColor: colors.surfaceRaised,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   busy: { opacity: 0.85 },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: radius.pill },
   label: { flexShrink: 1 },

@@ -24,4 +24,5 @@ export { COMPACT_FONT_SCALE, Text, type TextProps } from './Text';
 export { FieldError, Input, TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useElementSize, type Size } from './useElementSize';
+export { useShareAnchor } from './useShareAnchor';
 export { useWindowLayout } from './useWindowLayout';

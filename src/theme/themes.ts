@@ -13,7 +13,10 @@ function createTheme(definition: ThemeDefinition, index: number): Theme {
     colors: {
       ...colors,
       accentLight: mixColors(colors.accent, '#FFFFFF', isDark ? 0.3 : 0.1),
-      accentSoft: mixColors(colors.surface, colors.accent, isDark ? 0.14 : 0.08),
+      // On a dark surface, a tint of a warm accent turns grey. The glow color stays saturated.
+      accentSoft: isDark
+        ? mixColors(colors.border, colors.backgroundGlow, 0.55)
+        : mixColors(colors.surface, colors.accent, 0.08),
       dangerSoft: mixColors(colors.surface, colors.danger, isDark ? 0.12 : 0.08),
       scrim: applyAlpha(shadowColor, isDark ? 0.66 : 0.42),
     },

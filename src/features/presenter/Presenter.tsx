@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { Button } from '../../components';
 import { useActions } from '../../data';
@@ -14,63 +14,61 @@ import {
 } from '../spin';
 import { ExitButton } from './ExitButton';
 import { KeepAwake } from './KeepAwake';
-import { computePresenterLayout } from './stage/presenterLayout';
+import { computePresenterLayout, type PresenterLayout } from './stage/presenterLayout';
+import { SlidingFrame } from './stage/SlidingFrame';
 import { StagePanel } from './stage/StagePanel';
 import { useLandscapeLock } from './useLandscapeLock';
 
-interface PresenterProps {
-  wheel: Wheel;
-  onExit(): void;
-}
-
-export function Presenter({ wheel, onExit }: PresenterProps): ReactNode {
+function PresenterContent({ wheel, layout }: { wheel: Wheel; layout: PresenterLayout }): ReactNode {
   const { dismissWinner } = useActions();
   const { resetPool } = usePoolActions(wheel);
-  const { phase, revealedPlan, isPoolEmpty } = useSpinView(wheel);
-  useLandscapeLock();
+  const { phase, isPoolEmpty } = useSpinView(wheel);
+  const isRevealed = phase === 'revealed';
+  const shift = isRevealed ? layout.revealShift : 0;
 
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Dismiss winner"
+        aria-hidden={!isRevealed}
+        tabIndex={isRevealed ? 0 : -1}
+        onPress={dismissWinner}
+        style={StyleSheet.absoluteFill}
+      >
+        <SlidingFrame frame={layout.wheel} shift={shift}>
+          <FlickableWheel
+            wheel={wheel}
+            size={layout.wheel.width}
+            pointerSide={layout.pointerSide}
+          />
+        </SlidingFrame>
+      </Pressable>
+      <StagePanel wheel={wheel} layout={layout} emptyPoolMessage={EMPTY_POOL_MESSAGE} />
+      <SlidingFrame frame={layout.button} shift={shift / 2}>
+        {isPoolEmpty && phase === 'idle' ? (
+          <Button icon="restore" label="Reset pool" onPress={resetPool} style={styles.button} />
+        ) : (
+          <SpinButton wheel={wheel} fontSize={26 * layout.scale} style={styles.button} />
+        )}
+      </SlidingFrame>
+    </>
+  );
+}
+
+export function Presenter({ wheel, onExit }: { wheel: Wheel; onExit(): void }): ReactNode {
+  const { revealedPlan } = useSpinView(wheel);
+  useLandscapeLock();
   return (
     <StageScreen
       hidesSystemBars
       computeLayout={(area) => computePresenterLayout(area, true)}
       confettiKey={revealedPlan?.drawId}
-      renderWheel={(layout) => (
-        <Pressable
-          role="button"
-          aria-label="Dismiss winner"
-          aria-hidden={!revealedPlan}
-          tabIndex={revealedPlan ? 0 : -1}
-          onPress={dismissWinner}
-          style={StyleSheet.absoluteFill}
-        >
-          <View style={[styles.part, layout.wheel]}>
-            <FlickableWheel
-              wheel={wheel}
-              size={layout.wheel.width}
-              pointerSide={layout.pointerSide}
-            />
-          </View>
-        </Pressable>
-      )}
     >
       {(layout) => (
         <>
           <KeepAwake />
-          <StagePanel wheel={wheel} layout={layout} emptyPoolMessage={EMPTY_POOL_MESSAGE} />
-          {isPoolEmpty && phase === 'idle' ? (
-            <Button
-              icon="restore"
-              label="Reset pool"
-              onPress={resetPool}
-              style={[styles.part, layout.button]}
-            />
-          ) : (
-            <SpinButton
-              wheel={wheel}
-              fontSize={26 * layout.scale}
-              style={[styles.part, layout.button]}
-            />
-          )}
+          <PresenterContent wheel={wheel} layout={layout} />
           <ExitButton onExit={onExit} />
         </>
       )}
@@ -78,4 +76,4 @@ export function Presenter({ wheel, onExit }: PresenterProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ part: { position: 'absolute' } });
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -60,21 +60,16 @@ export function SpinStage({ wheel, onBack, onOpen, onShowCastHelp }: SpinStagePr
   const commands = useWheelCommands(wheel, onOpen);
 
   return (
-    <StageScreen
-      computeLayout={computeSpinLayout}
-      confettiKey={revealedPlan?.drawId}
-      renderWheel={(layout) => (
-        <View style={[styles.part, layout.wheel]}>
-          <FlickableWheel
-            wheel={wheel}
-            size={layout.wheel.width}
-            pointerSide={layout.pointerSide}
-          />
-        </View>
-      )}
-    >
+    <StageScreen computeLayout={computeSpinLayout} confettiKey={revealedPlan?.drawId}>
       {(layout) => (
         <>
+          <View style={[styles.part, layout.wheel]}>
+            <FlickableWheel
+              wheel={wheel}
+              size={layout.wheel.width}
+              pointerSide={layout.pointerSide}
+            />
+          </View>
           <View style={[styles.part, layout.header]}>
             <Header
               title={wheel.name}
@@ -100,7 +95,7 @@ export function SpinStage({ wheel, onBack, onOpen, onShowCastHelp }: SpinStagePr
               <SpinControls
                 wheel={wheel}
                 commands={commands}
-                isCompact={layout.controls.height < 200}
+                isCompact={layout.isCompact}
                 onShowCastHelp={onShowCastHelp}
               />
             )}

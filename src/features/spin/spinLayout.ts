@@ -14,6 +14,7 @@ const READOUT_HEIGHT = { compact: 44, regular: 60, large: 90 };
 /** Where each part of the Spin screen goes, within its safe area. */
 export interface SpinLayout {
   pointerSide: PointerSide;
+  isCompact: boolean;
   header: Frame;
   readout: Frame;
   wheel: Frame;
@@ -35,6 +36,7 @@ function computePortraitLayout(area: Size): SpinLayout {
   const readoutTop = HEADER_HEIGHT + (stageHeight - wheelSize) / 3;
   return {
     pointerSide: 'top',
+    isCompact: density === 'compact',
     header: { top: 0, left: 0, width: area.width, height: HEADER_HEIGHT },
     readout: { ...panel, top: readoutTop, height: READOUT_HEIGHT[density] },
     wheel: {
@@ -57,7 +59,8 @@ function computeLandscapeLayout(area: Size): SpinLayout {
   const stageWidth = area.width - panelWidth - 2 * MARGIN;
   const panel = { left: stageWidth + MARGIN, width: panelWidth };
   const wheelSize = Math.min(stageWidth, area.height) - 2 * WHEEL_MARGIN;
-  const panelHeight = READOUT_HEIGHT[density] + CONTROLS_HEIGHT[density];
+  const controlsHeight = CONTROLS_HEIGHT[density] + MARGIN;
+  const panelHeight = READOUT_HEIGHT[density] + controlsHeight;
   const gap = Math.max(0, Math.min(2 * MARGIN, (area.height - HEADER_HEIGHT - panelHeight) / 3));
   const readoutTop = Math.max(
     HEADER_HEIGHT,
@@ -65,18 +68,19 @@ function computeLandscapeLayout(area: Size): SpinLayout {
   );
   return {
     pointerSide: 'right',
+    isCompact: density === 'compact',
     header: { top: 0, left: stageWidth, width: area.width - stageWidth, height: HEADER_HEIGHT },
     readout: { ...panel, top: readoutTop, height: READOUT_HEIGHT[density] },
     wheel: {
       top: (area.height - wheelSize) / 2,
-      left: (stageWidth - wheelSize) / 2 + WHEEL_MARGIN,
+      left: (stageWidth - wheelSize) / 2,
       width: wheelSize,
       height: wheelSize,
     },
     controls: {
       ...panel,
       top: readoutTop + READOUT_HEIGHT[density] + gap,
-      height: CONTROLS_HEIGHT[density],
+      height: controlsHeight,
     },
   };
 }

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { ChoiceCard } from '../../components';
+import { ChoiceCard, COMPACT_FONT_SCALE } from '../../components';
 import { convertColor } from '../../domain/palette';
 import type { Segment } from '../../domain/segments';
 import type { WheelStyle } from '../../domain/wheelContent';
 import { createStylesHook, getTheme, THEMES } from '../../theme';
 import { WheelTile } from './WheelTile';
+
+/** The narrowest window in which four cards show the longest theme name. */
+const FOUR_COLUMN_WIDTH = 360;
 
 interface ThemePickerProps {
   /** The accessible name of the group. */
@@ -28,6 +31,8 @@ export function ThemePicker({
   disabled,
 }: ThemePickerProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsFourColumns = width >= FOUR_COLUMN_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
   const selectedPalette = getTheme(selectedIndex).palette;
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -38,7 +43,7 @@ export function ThemePicker({
           isSelected={index === selectedIndex}
           disabled={disabled}
           onPress={() => onSelect(index)}
-          style={styles.card}
+          style={{ width: fitsFourColumns ? '25%' : '33.3%' }}
         >
           <WheelTile
             themeIndex={index}
@@ -56,5 +61,4 @@ export function ThemePicker({
 
 const useStyles = createStylesHook(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  card: { width: '25%' },
 }));

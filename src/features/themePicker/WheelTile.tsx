@@ -14,10 +14,11 @@ interface WheelTileProps {
   themeIndex: number;
   segments: readonly Segment[];
   wheelStyle: WheelStyle;
+  showsIcons?: boolean;
 }
 
 /** Fills its parent with a picture of a wheel on its theme's backdrop. */
-export function WheelTile({ themeIndex, segments, wheelStyle }: WheelTileProps): ReactNode {
+export function WheelTile({ themeIndex, ...thumbnail }: WheelTileProps): ReactNode {
   const [size, handleLayout] = useElementSize();
   return (
     <ThemeProvider themeIndex={themeIndex}>
@@ -26,8 +27,7 @@ export function WheelTile({ themeIndex, segments, wheelStyle }: WheelTileProps):
         {size && (
           <WheelThumbnail
             size={Math.min(size.width, size.height) * WHEEL_FRACTION}
-            segments={segments}
-            wheelStyle={wheelStyle}
+            {...thumbnail}
           />
         )}
       </View>

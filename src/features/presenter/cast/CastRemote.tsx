@@ -29,11 +29,8 @@ export function CastRemote({ wheel, onBack, onOpen, onShowCastHelp }: SpinStageP
   ];
 
   return (
-    <StageScreen
-      computeLayout={computeRemoteLayout}
-      renderWheel={(layout) => <RemoteDial wheel={wheel} frame={layout.wheel} />}
-    >
-      {({ header, controls }) => (
+    <StageScreen computeLayout={computeRemoteLayout}>
+      {({ header, wheel: dial, controls }) => (
         <>
           <View style={[styles.header, header]}>
             <Header
@@ -53,6 +50,7 @@ export function CastRemote({ wheel, onBack, onOpen, onShowCastHelp }: SpinStageP
               <LockCountdown wheel={wheel} />
             </View>
           </View>
+          <RemoteDial wheel={wheel} frame={dial} />
           <View style={[styles.controls, controls]}>
             {revealedPlan ? (
               <WinnerCard wheel={wheel} plan={revealedPlan} width={controls.width} />

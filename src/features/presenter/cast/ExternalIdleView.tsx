@@ -22,7 +22,7 @@ export function ExternalIdleView({ display }: { display: Size }): ReactNode {
         >
           Spinlight
         </Text>
-        <Caption text="Starting soon" scale={0.8 * scale} />
+        <Caption text="Ready to spin" scale={0.8 * scale} />
       </View>
     </>
   );

@@ -6,6 +6,7 @@ import type { Wheel } from '../../../domain/wheel';
 import { ActiveWheel, useSpinView } from '../../spin';
 import { Confetti } from '../../wheel';
 import { computePresenterLayout } from '../stage/presenterLayout';
+import { SlidingFrame } from '../stage/SlidingFrame';
 import { StagePanel } from '../stage/StagePanel';
 
 /** Many TVs crop up to this fraction of the picture at each edge. */
@@ -18,28 +19,23 @@ export function ExternalStage({ wheel, display }: { wheel: Wheel; display: Size 
   const top = display.height * OVERSCAN_FRACTION;
   const safeArea = { left, top, width: display.width - 2 * left, height: display.height - 2 * top };
   const layout = computePresenterLayout(safeArea, false);
-  const wheelFrame = {
-    ...layout.wheel,
-    left: left + layout.wheel.left,
-    top: top + layout.wheel.top,
-  };
   const focus = {
-    x: (wheelFrame.left + wheelFrame.width / 2) / display.width,
-    y: (wheelFrame.top + wheelFrame.height / 2) / display.height,
+    x: (left + layout.wheel.left + layout.wheel.width / 2) / display.width,
+    y: (top + layout.wheel.top + layout.wheel.height / 2) / display.height,
   };
 
   return (
     <>
       <Backdrop focus={focus} />
-      <View style={[styles.part, wheelFrame]}>
-        <ActiveWheel wheel={wheel} size={wheelFrame.width} pointerSide={layout.pointerSide} />
-      </View>
       {revealedPlan && <Confetti key={revealedPlan.drawId} />}
-      <View style={[styles.part, safeArea]}>
+      <View style={[styles.safeArea, safeArea]}>
+        <SlidingFrame frame={layout.wheel} shift={revealedPlan ? layout.revealShift : 0}>
+          <ActiveWheel wheel={wheel} size={layout.wheel.width} pointerSide={layout.pointerSide} />
+        </SlidingFrame>
         <StagePanel wheel={wheel} layout={layout} emptyPoolMessage="Everyone has been picked" />
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ part: { position: 'absolute' } });
+const styles = StyleSheet.create({ safeArea: { position: 'absolute' } });

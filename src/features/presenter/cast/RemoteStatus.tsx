@@ -33,8 +33,8 @@ function StatusCard({ label, value, testID }: StatusCardProps): ReactNode {
       </Text>
       <Text
         testID={testID}
-        variant="heading"
-        numberOfLines={2}
+        variant="bodyStrong"
+        numberOfLines={3}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {value}
@@ -96,5 +96,5 @@ const useStyles = createStylesHook(({ spacing }) => ({
   status: { gap: spacing.md },
   cards: { flexDirection: 'row', gap: spacing.sm },
   winner: { flex: 1 },
-  card: { flexGrow: 1, gap: spacing.xxs, paddingHorizontal: 14 },
+  card: { flexGrow: 1, gap: spacing.xxs, padding: 14 },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Wheel } from '../../../domain/wheel';
 import { describePool, FittedName, Readout, useSpinView } from '../../spin';
 import { Caption } from './Caption';
-import type { PresenterLayout } from './presenterLayout';
+import { CAPTION_HEIGHT, type PresenterLayout } from './presenterLayout';
 import { WinnerReveal } from './WinnerReveal';
 
 interface StagePanelProps {
@@ -16,16 +16,18 @@ interface StagePanelProps {
 /** The text that an audience reads beside the wheel. It never includes odds. */
 export function StagePanel({ wheel, layout, emptyPoolMessage }: StagePanelProps): ReactNode {
   const { segments, revealedPlan, isPoolEmpty } = useSpinView(wheel);
-  const { caption, headline, scale } = layout;
-  const box = { width: headline.width, height: Math.min(headline.height, 132 * scale) };
-  const frame = { ...caption, height: caption.height + headline.height };
+  const { text, scale } = layout;
+  const box = {
+    width: text.width,
+    height: Math.min(text.height - CAPTION_HEIGHT * scale, 132 * scale),
+  };
 
   return (
     <>
       {/* Hidden rather than unmounted, so that the next spin need not lay out the readout again. */}
       <View
         aria-hidden={revealedPlan !== null}
-        style={[styles.panel, frame, revealedPlan && styles.hidden]}
+        style={[styles.panel, text, revealedPlan && styles.hidden]}
       >
         <Caption text={describePool(wheel)} scale={scale} />
         <Readout segments={segments} {...box} maxFontSize={60 * scale}>

@@ -1,32 +1,39 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { createStylesHook } from '../../../theme';
 import { Entrance, FittedName } from '../../spin';
 import { Caption } from './Caption';
-import type { PresenterLayout } from './presenterLayout';
+import { CAPTION_HEIGHT, type PresenterLayout } from './presenterLayout';
+
+const CAPTION_SCALE = 1.25;
 
 interface WinnerRevealProps {
   name: string;
   layout: PresenterLayout;
 }
 
-/** The result, drawn over the stage as large as the panel allows. */
-export function WinnerReveal({ name, layout }: WinnerRevealProps): ReactNode {
-  const { caption, headline, scale } = layout;
+/** The result, drawn over the stage as large as its frame allows. */
+export function WinnerReveal({ name, layout: { reveal, scale } }: WinnerRevealProps): ReactNode {
+  const styles = useStyles();
+  const captionScale = scale * CAPTION_SCALE;
+  const box = { width: reveal.width, height: reveal.height - CAPTION_HEIGHT * captionScale };
   return (
-    <Entrance style={[styles.reveal, caption, { height: caption.height + headline.height }]}>
-      <Caption text="Winner" scale={scale} />
+    <Entrance style={[styles.reveal, reveal]}>
+      <Caption text="Winner" scale={captionScale} />
       <FittedName
         testID="winner-name"
         role="heading"
         name={name}
-        box={headline}
-        maxFontSize={headline.height}
+        box={box}
+        maxFontSize={box.height}
+        style={styles.name}
       />
     </Entrance>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   reveal: { position: 'absolute', justifyContent: 'center', pointerEvents: 'none' },
-});
+  // A halo separates the letters from the confetti behind them.
+  name: { textShadowColor: colors.background, textShadowRadius: 10 },
+}));

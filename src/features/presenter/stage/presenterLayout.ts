@@ -4,9 +4,11 @@ import type { PointerSide } from '../../wheel';
 
 /** Lengths are designed for a panel of this width, and multiplied by `scale`. */
 const REFERENCE_PANEL_WIDTH = 340;
-const CAPTION_HEIGHT = 26;
+export const CAPTION_HEIGHT = 26;
 const BUTTON_HEIGHT = 68;
 const GAP = 12;
+/** In landscape, the reveal takes over this fraction of the wheel's width. */
+const REVEAL_SHIFT_FRACTION = 0.5;
 /** Keeps the panel clear of the exit control. It does not scale. */
 const EXIT_CLEARANCE = 52;
 
@@ -14,10 +16,12 @@ export interface PresenterLayout {
   scale: number;
   pointerSide: PointerSide;
   wheel: Frame;
-  /** The pool count, or "Winner". */
-  caption: Frame;
-  /** The wheel's name, the readout or the winner. */
-  headline: Frame;
+  /** The pool count above the wheel's name or the readout. */
+  text: Frame;
+  /** The winner. */
+  reveal: Frame;
+  /** How far the wheel moves left to make room for `reveal`. */
+  revealShift: number;
   button: Frame;
 }
 
@@ -54,21 +58,27 @@ export function computePresenterLayout(area: Size, hasControls: boolean): Presen
   const { wheel, panel } = splitArea(area, hasControls ? EXIT_CLEARANCE : 0);
   const scale = Math.min(panel.width, panel.height * 1.25) / REFERENCE_PANEL_WIDTH;
   const gap = GAP * scale;
-  const captionHeight = CAPTION_HEIGHT * scale;
   const buttonHeight = hasControls ? BUTTON_HEIGHT * scale : 0;
-  const spareHeight = panel.height - captionHeight - buttonHeight - 3 * gap;
-  const headlineHeight = Math.min(spareHeight, panel.width * 0.75);
-  const top = panel.top + gap / 2 + (spareHeight - headlineHeight) / 2;
+  const spareHeight = panel.height - buttonHeight - 3 * gap;
+  const textHeight = Math.min(spareHeight, panel.width);
+  const text = {
+    ...panel,
+    top: panel.top + gap + (spareHeight - textHeight) / 2,
+    height: textHeight,
+  };
   const buttonInset = panel.width * 0.08;
+  const isLandscape = area.width > area.height;
+  const revealShift = isLandscape ? wheel.width * REVEAL_SHIFT_FRACTION : 0;
 
   return {
     scale,
-    pointerSide: area.width > area.height ? 'right' : 'top',
+    pointerSide: isLandscape ? 'right' : 'top',
     wheel,
-    caption: { ...panel, top, height: captionHeight },
-    headline: { ...panel, top: top + captionHeight, height: headlineHeight },
+    text,
+    reveal: { ...text, left: text.left - revealShift, width: text.width + revealShift },
+    revealShift,
     button: {
-      top: top + captionHeight + headlineHeight + gap,
+      top: text.top + text.height + gap / 2,
       left: panel.left + buttonInset,
       width: panel.width - 2 * buttonInset,
       height: buttonHeight,

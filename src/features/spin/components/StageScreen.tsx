@@ -12,10 +12,9 @@ export interface Frame extends Size {
 
 interface StageScreenProps<Layout> {
   computeLayout(area: Size): Layout;
-  /** Confetti plays once for each new value, between the wheel and `children`. */
+  /** Confetti plays once for each new value, behind the content. */
   confettiKey?: string;
   hidesSystemBars?: boolean;
-  renderWheel(layout: Layout): ReactNode;
   children(layout: Layout): ReactNode;
 }
 
@@ -24,7 +23,6 @@ export function StageScreen<Layout extends { wheel: Frame }>({
   computeLayout,
   confettiKey,
   hidesSystemBars,
-  renderWheel,
   children,
 }: StageScreenProps<Layout>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -39,30 +37,20 @@ export function StageScreen<Layout extends { wheel: Frame }>({
         (area.height + insets.top + insets.bottom),
     };
 
+  const background = (
+    <>
+      {focus && <Backdrop focus={focus} />}
+      {confettiKey !== undefined && <Confetti key={confettiKey} />}
+    </>
+  );
+
   return (
-    <Screen
-      hidesSystemBars={hidesSystemBars}
-      background={focus ? <Backdrop focus={focus} /> : <View />}
-    >
+    <Screen hidesSystemBars={hidesSystemBars} background={background}>
       <View onLayout={handleLayout} style={styles.area}>
-        {layout && renderWheel(layout)}
-        {confettiKey !== undefined && (
-          <View
-            style={[
-              styles.confetti,
-              { top: -insets.top, bottom: -insets.bottom, left: -sideInset, right: -sideInset },
-            ]}
-          >
-            <Confetti key={confettiKey} />
-          </View>
-        )}
         {layout && children(layout)}
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  area: { flex: 1 },
-  confetti: { position: 'absolute', pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ area: { flex: 1 } });

@@ -7,14 +7,16 @@ const WIDTH_MARGIN = 1.08;
 const SHRINK_STEP = 0.95;
 const MIN_FONT_SIZE = 10;
 /** A longer word may break across lines, as text without spaces must. */
-const MAX_UNBROKEN_WIDTH_EM = 9;
+const MAX_UNBROKEN_WIDTH_EM = 12;
+/** A line can break at white space and after a hyphen. */
+const WORD = /[^\s-]*-|[^\s-]+/g;
 
 /** Returns the number of lines that `text` wraps to, or Infinity if a short word would break. */
 function countLines(text: string, lineWidthEm: number): number {
   const spaceWidth = measureTextWidth(' ', 'sans');
   let lineCount = 1;
   let usedWidth = 0;
-  for (const word of text.split(/\s+/)) {
+  for (const word of text.match(WORD) ?? []) {
     const wordWidth = measureTextWidth(word, 'sans') * WIDTH_MARGIN;
     if (wordWidth > lineWidthEm && wordWidth <= MAX_UNBROKEN_WIDTH_EM) return Infinity;
     if (usedWidth > 0 && usedWidth + wordWidth > lineWidthEm) {
