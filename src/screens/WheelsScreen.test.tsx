@@ -90,6 +90,14 @@ describe('the wheel list', () => {
     ).toBeOnTheScreen();
   });
 
+  it("reads out a card's countdown", async () => {
+    const lockExpiresAt = new Date(Date.now() + 600_000).toISOString();
+
+    await renderApp({ wheels: [createWheel({ ...createLockFields(), lockExpiresAt })] });
+
+    expect(screen.getByRole('button', { name: /, Unlocks in 10 min$/ })).toBeOnTheScreen();
+  });
+
   it('updates the last spin as time passes', async () => {
     await renderApp({ wheels: [createWheel({ lastSpunAt: new Date().toISOString() })] });
 

@@ -16,13 +16,18 @@ const ILLUSTRATION: TemplateSource = {
   options: TEMPLATES.map(({ name, icon }) => ({ name, icon })),
 };
 const WHEEL_SIZE = { min: 72, max: 440 };
-const WHEEL_CENTERS = { portrait: { x: 0.5, y: 0.33 }, landscape: { x: 0.27, y: 0.5 } };
+const WHEEL_CENTERS = {
+  phone: { x: 0.5, y: 0.36 },
+  tablet: { x: 0.5, y: 0.45 },
+  landscape: { x: 0.27, y: 0.54 },
+};
 /** Fits the longest template name at the default text size. */
 const MIN_CHIP_WIDTH = 138;
 
 export function EmptyLibraryBackdrop(): ReactNode {
-  const { isLandscape } = useWindowLayout();
-  return <Backdrop focus={WHEEL_CENTERS[isLandscape ? 'landscape' : 'portrait']} />;
+  const { isLandscape, isTablet } = useWindowLayout();
+  const portraitCenter = isTablet ? WHEEL_CENTERS.tablet : WHEEL_CENTERS.phone;
+  return <Backdrop focus={isLandscape ? WHEEL_CENTERS.landscape : portraitCenter} />;
 }
 
 /** The home screen before any wheel is saved. */

@@ -5,6 +5,7 @@ import { Icon, Text, Touchable, useWindowLayout } from '../../components';
 import type { Template } from '../../domain/templates';
 import { createStylesHook, useTheme } from '../../theme';
 import { WheelTile } from '../themePicker';
+import { useCardStyles } from './cardStyles';
 import { computeTemplateSegments } from './templateSegments';
 
 interface TemplateCardProps {
@@ -15,6 +16,7 @@ interface TemplateCardProps {
 export function TemplateCard({ template, onPress }: TemplateCardProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
+  const cardStyles = useCardStyles();
   const { isLandscape, isShort } = useWindowLayout();
   const segments = useMemo(() => computeTemplateSegments(template, theme), [template, theme]);
   return (
@@ -22,13 +24,16 @@ export function TemplateCard({ template, onPress }: TemplateCardProps): ReactNod
       aria-label={template.name}
       accessibilityHint={template.description}
       onPress={onPress}
-      style={styles.card}
+      style={[cardStyles.card, styles.card]}
     >
-      <View style={[styles.picture, isLandscape && isShort && styles.shortPicture]}>
+      <View
+        style={[cardStyles.picture, styles.picture, isLandscape && isShort && styles.shortPicture]}
+      >
         <WheelTile
           themeIndex={theme.index}
           segments={segments}
           wheelStyle={template.settings.style}
+          showsIcons
         />
       </View>
       <View style={styles.texts}>
@@ -46,17 +51,9 @@ export function TemplateCard({ template, onPress }: TemplateCardProps): ReactNod
   );
 }
 
-const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
-  card: {
-    flex: 1,
-    padding: 6,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: shadow.card,
-  },
-  picture: { aspectRatio: 1.3, overflow: 'hidden', borderRadius: radius.md },
+const useStyles = createStylesHook(({ spacing }) => ({
+  card: { flex: 1 },
+  picture: { aspectRatio: 1.3 },
   shortPicture: { aspectRatio: 2 },
   texts: { gap: spacing.xxs, padding: spacing.sm },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ListGroup, ListRow, Section } from '../../components';
+import { ListGroup, ListRow, Section, useWindowLayout } from '../../components';
 import { TEMPLATES } from '../../domain/templates';
 import { createStylesHook, useTheme } from '../../theme';
 import { splitIntoRows, useColumnCount } from './grid';
@@ -10,7 +10,7 @@ import { TemplateCard } from './TemplateCard';
 import { useCreateFromTemplate } from './useCreateFromTemplate';
 
 const MIN_CARD_WIDTH = 136;
-const MAX_COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNTS = { portrait: 2, landscape: 3 };
 
 interface TemplateGalleryProps {
   onCreated(wheelId: string): void;
@@ -21,11 +21,17 @@ export function TemplateGallery({ onCreated, onStartBlank }: TemplateGalleryProp
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const columnCount = Math.min(useColumnCount(MIN_CARD_WIDTH), MAX_COLUMN_COUNT);
+  const { isLandscape } = useWindowLayout();
+  const maxColumnCount = MAX_COLUMN_COUNTS[isLandscape ? 'landscape' : 'portrait'];
+  const columnCount = Math.min(useColumnCount(MIN_CARD_WIDTH), maxColumnCount);
   const createFromTemplate = useCreateFromTemplate(onCreated);
   return (
     <ScrollView
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={[
+        styles.content,
+        isLandscape && styles.wideContent,
+        { paddingBottom: insets.bottom + spacing.lg },
+      ]}
     >
       <ListGroup>
         <ListRow
@@ -61,11 +67,12 @@ const useStyles = createStylesHook(({ spacing }) => ({
   content: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 900,
+    maxWidth: 680,
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
+  wideContent: { maxWidth: 900 },
   grid: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
 }));

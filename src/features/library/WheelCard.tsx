@@ -7,8 +7,9 @@ import { computeSegments } from '../../domain/segments';
 import { formatCount } from '../../domain/text';
 import type { Wheel } from '../../domain/wheel';
 import { createStylesHook, MIN_TOUCH_SIZE } from '../../theme';
-import { LockCountdown } from '../lock';
+import { LockCountdown, useCountdownLabel } from '../lock';
 import { WheelTile } from '../themePicker';
+import { useCardStyles } from './cardStyles';
 import type { OpenWheelMenu } from './useWheelMenu';
 import { listWheelStatuses } from './wheelSummary';
 
@@ -34,13 +35,14 @@ export const WheelCard = memo(function WheelCard({
   onOpenMenu,
 }: WheelCardProps): ReactNode {
   const styles = useStyles();
+  const cardStyles = useCardStyles();
   const menuButtonRef = useRef<View>(null);
   const segments = useMemo(() => computeSegments(wheel), [wheel]);
   const optionCountLabel = formatCount(wheel.options.length, 'option');
   const statuses = listWheelStatuses(wheel);
-  const hasCountdown = wheel.lockExpiresAt !== null;
+  const countdownLabel = useCountdownLabel(wheel);
   const labels = [wheel.name, optionCountLabel, lastSpinLabel];
-  if (hasCountdown) labels.push('Counting down to unlock');
+  if (countdownLabel !== null) labels.push(countdownLabel);
   labels.push(...statuses.map(({ label }) => label));
 
   function openMenu(): void {
@@ -61,10 +63,15 @@ export const WheelCard = memo(function WheelCard({
           onPress={() => onOpen(wheel.id)}
           onLongPress={suppressPress}
           delayLongPress={LONG_PRESS_MS}
-          style={[styles.card, !isStacked && styles.rowCard]}
+          style={[cardStyles.card, styles.card, !isStacked && styles.rowCard]}
         >
-          <View style={[styles.picture, isStacked ? styles.topPicture : styles.sidePicture]}>
-            <WheelTile themeIndex={wheel.theme} segments={segments} wheelStyle={wheel.style} />
+          <View style={[cardStyles.picture, isStacked ? styles.topPicture : styles.sidePicture]}>
+            <WheelTile
+              themeIndex={wheel.theme}
+              segments={segments}
+              wheelStyle={wheel.style}
+              showsIcons={isStacked}
+            />
           </View>
           <View style={[styles.texts, !isStacked && styles.sideTexts]}>
             <Text variant="heading" numberOfLines={2} style={styles.name}>
@@ -73,7 +80,7 @@ export const WheelCard = memo(function WheelCard({
             <Text variant="caption" tone="muted">
               {optionCountLabel} · {lastSpinLabel}
             </Text>
-            {(hasCountdown || statuses.length > 0) && (
+            {(countdownLabel !== null || statuses.length > 0) && (
               <View style={styles.pills}>
                 <LockCountdown wheel={wheel} />
                 {statuses.map((status) => (
@@ -97,19 +104,10 @@ export const WheelCard = memo(function WheelCard({
   );
 });
 
-const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
+const useStyles = createStylesHook(({ spacing }) => ({
   cell: { flex: 1 },
-  card: {
-    flexGrow: 1,
-    padding: 6,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: shadow.card,
-  },
+  card: { flexGrow: 1 },
   rowCard: { flexDirection: 'row' },
-  picture: { overflow: 'hidden', borderRadius: radius.md },
   topPicture: { aspectRatio: 1.25 },
   sidePicture: { width: '31%', maxWidth: 112, minHeight: 104 },
   texts: { gap: spacing.xxs, padding: 10 },

@@ -108,7 +108,7 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow, typograph
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.surface,
     boxShadow: shadow.overlay,
   },
   title: { ...typography.heading, color: colors.text },
