@@ -15,7 +15,8 @@ const PROTECTED_ACTIONS = Object.entries({
   duplicateWheel: ({ actions }, grant) => actions.duplicateWheel(WHEEL_ID, grant),
   deleteWheel: ({ actions }, grant) => actions.deleteWheel(WHEEL_ID, grant),
   resetPool: ({ actions }, grant) => actions.resetPool(WHEEL_ID, grant),
-  putBackLastWin: ({ actions }, grant) => actions.putBackLastWin(WHEEL_ID, grant),
+  putBackWin: ({ actions, getWheel }, grant) =>
+    actions.putBackWin(WHEEL_ID, getWheel().lastDrawId, grant),
   setOptionEnabled: ({ actions }, grant) =>
     actions.setOptionEnabled(WHEEL_ID, 'option-0', false, grant),
   'clearHistory of the wheel': ({ actions }, grant) => actions.clearHistory(WHEEL_ID, [grant]),
