@@ -10,7 +10,14 @@ import { createChineseWheel, createLargestWheel } from '../test/sharedWheels';
 import { readStoredDraws, readStoredWheels } from '../test/storedData';
 import { pressButton, readStorage } from './support/actions';
 import { registerPreview } from './support/registerPreview';
-import { getUrlPath, installCamera, openShare, pickImages, showToCamera, submitCode } from './support/sharing';
+import {
+  getUrlPath,
+  installCamera,
+  openShare,
+  pickImages,
+  showToCamera,
+  submitCode,
+} from './support/sharing';
 
 const { openApp } = registerPreview();
 
@@ -67,7 +74,10 @@ async function captureQrCodes(page) {
 async function scanQrCodes(page, screenshots) {
   await pressButton(page, 'Scan QR');
   for (const [index, screenshot] of screenshots.entries()) {
-    if (index > 0) await page.getByText(`${index} of ${screenshots.length} parts read`, { exact: true }).waitFor();
+    if (index > 0)
+      await page
+        .getByText(`${index} of ${screenshots.length} parts read`, { exact: true })
+        .waitFor();
     await showToCamera(page, screenshot);
   }
 }
@@ -80,7 +90,10 @@ async function addWheel(page) {
 }
 
 async function downloadQrImage(page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Share QR')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Share QR'),
+  ]);
   return readFile(await download.path());
 }
 
@@ -96,7 +109,9 @@ describe.each([
 
     await scanQrCodes(recipient, screenshots.toReversed());
 
-    expect(await addWheel(recipient)).toMatchObject(getExpectedWheel(wheel, `${wheel.name} (imported)`));
+    expect(await addWheel(recipient)).toMatchObject(
+      getExpectedWheel(wheel, `${wheel.name} (imported)`),
+    );
     expect(readStoredDraws(await readStorage(recipient))).toEqual([]);
   });
 
@@ -173,7 +188,9 @@ describe('Share and import', () => {
 
     await submitCode(page, await readClipboard(page));
 
-    expect(await addWheel(page)).toMatchObject(getExpectedWheel(prizeWheel, 'Expo prizes (imported)'));
+    expect(await addWheel(page)).toMatchObject(
+      getExpectedWheel(prizeWheel, 'Expo prizes (imported)'),
+    );
   });
 
   it('offers the link again when the connection returns', async () => {
@@ -186,7 +203,10 @@ describe('Share and import', () => {
   });
 
   it('starts the camera for the other parts when a part opens the app', async () => {
-    const page = await openApp({ urlPath: getUrlPath(fixtures.multiPart.qrTexts[1]), setUpPage: installCamera });
+    const page = await openApp({
+      urlPath: getUrlPath(fixtures.multiPart.qrTexts[1]),
+      setUpPage: installCamera,
+    });
 
     await page.getByRole('button', { name: 'Stop camera' }).waitFor();
     await page.getByText(/^1 of \d parts read$/).waitFor();

@@ -10,7 +10,9 @@ const EMOJI = { first: 0x1f600, count: 80 };
 const RARE_CHINESE = { first: 0x20000, count: 42_000 };
 
 function createRandomText(random, length, { first, count }) {
-  return String.fromCodePoint(...Array.from({ length }, () => first + (random.getUint32() % count)));
+  return String.fromCodePoint(
+    ...Array.from({ length }, () => first + (random.getUint32() % count)),
+  );
 }
 
 /** A wheel whose options have random names of 32 Chinese characters and 8 emoji. */

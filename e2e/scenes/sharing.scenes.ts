@@ -14,7 +14,10 @@ function createPrizeWheel(theme, overrides = {}) {
   return createWheel({ ...fields, theme, options: SAMPLE_PRIZES, ...overrides });
 }
 
-function createShareScene(name, { overrides = {}, prepare = async (_page) => {}, ...scene } = {}): Scene {
+function createShareScene(
+  name,
+  { overrides = {}, prepare = async (_page) => {}, ...scene } = {},
+): Scene {
   return {
     name,
     createOptions: (theme) => ({ wheels: [createPrizeWheel(theme, overrides)] }),
@@ -54,13 +57,17 @@ export const scenes: Scene[] = [
   createShareScene('share-locked', {
     devices: ['phone', 'landscape'],
     overrides: { hiddenOdds: true, ...createLockFields() },
-    prepare: (page) => page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click(),
+    prepare: (page) =>
+      page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click(),
   }),
   { name: 'import', prepare: (page) => pressButton(page, 'Import') },
   {
     name: 'import-scanning',
     devices: ['phone', 'small', 'landscape'],
-    createOptions: () => ({ urlPath: getUrlPath(getQrTexts(largeWheel)[0]), setUpPage: installCamera }),
+    createOptions: () => ({
+      urlPath: getUrlPath(getQrTexts(largeWheel)[0]),
+      setUpPage: installCamera,
+    }),
     async prepare(page) {
       await showToCamera(page, await renderQrCode(getQrTexts(largeWheel)[2], { scale: 5 }));
       await page.getByText(/^2 of \d+ parts read/).waitFor();

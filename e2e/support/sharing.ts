@@ -18,7 +18,10 @@ export async function submitCode(page: Page, text: string): Promise<void> {
 }
 
 export async function pickImages(page: Page, images: Buffer[]): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Pick image')]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Pick image'),
+  ]);
   await chooser.setFiles(
     images.map((buffer, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer })),
   );

@@ -1,7 +1,12 @@
 import { create as createQrCode } from 'qrcode';
 
 import fixtures from '../../test/fixtures/shareVersion1.json';
-import { createChineseWheel, createLargestWheel, getInlineCode, getQrTexts } from '../../test/sharedWheels';
+import {
+  createChineseWheel,
+  createLargestWheel,
+  getInlineCode,
+  getQrTexts,
+} from '../../test/sharedWheels';
 import { createPartCollector, createQrTexts, joinChunks, parseQrPart } from './qrParts';
 import { decodeInlineCode } from './shareCodec';
 

@@ -18,7 +18,11 @@ const decodeJson = (value) => decodeInlineCode(compress(JSON.stringify(value)));
 
 function createNameArbitrary(maxLength) {
   const loneSurrogate = fc.integer({ min: 0xd800, max: 0xdfff }).map(String.fromCharCode);
-  const unit = fc.oneof(fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }), loneSurrogate, fc.constantFrom(...'ab "\\'));
+  const unit = fc.oneof(
+    fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
+    loneSurrogate,
+    fc.constantFrom(...'ab "\\'),
+  );
   return fc
     .string({ unit, minLength: 1, maxLength, size: 'max' })
     .map((name) => name.trim())
@@ -26,28 +30,34 @@ function createNameArbitrary(maxLength) {
 }
 
 const plainRecord = { noNullPrototype: true };
-const optionArbitrary = fc.record({
-  name: createNameArbitrary(40),
-  color: fc.stringMatching(/^#[0-9a-fA-F]{6}$/),
-  icon: fc.option(fc.stringMatching(/^[a-z0-9-]{1,64}$/)),
-  weight: fc.integer({ min: 1, max: 10_000 }).map((tenths) => tenths / 10),
-  enabled: fc.boolean(),
-  maxWins: fc.option(fc.integer({ min: 1, max: 999 })),
-}, plainRecord);
-const payloadArbitrary = fc.record({
-  v: fc.constant(1),
-  name: createNameArbitrary(60),
-  theme: fc.integer({ min: 0, max: 6 }),
-  style: fc.constantFrom('classic', 'deluxe3d', 'retro', 'pegboard'),
-  speed: fc.integer({ min: 1, max: 5 }),
-  durationSec: fc.double({ min: 2, max: 20, noNaN: true }),
-  oddsMode: fc.constantFrom('fair', 'weighted'),
-  hiddenOdds: fc.boolean(),
-  removeWinners: fc.boolean(),
-  options: fc
-    .array(optionArbitrary, { minLength: 2, maxLength: 100, size: 'max' })
-    .filter((options) => options.some(({ enabled }) => enabled)),
-}, plainRecord);
+const optionArbitrary = fc.record(
+  {
+    name: createNameArbitrary(40),
+    color: fc.stringMatching(/^#[0-9a-fA-F]{6}$/),
+    icon: fc.option(fc.stringMatching(/^[a-z0-9-]{1,64}$/)),
+    weight: fc.integer({ min: 1, max: 10_000 }).map((tenths) => tenths / 10),
+    enabled: fc.boolean(),
+    maxWins: fc.option(fc.integer({ min: 1, max: 999 })),
+  },
+  plainRecord,
+);
+const payloadArbitrary = fc.record(
+  {
+    v: fc.constant(1),
+    name: createNameArbitrary(60),
+    theme: fc.integer({ min: 0, max: 6 }),
+    style: fc.constantFrom('classic', 'deluxe3d', 'retro', 'pegboard'),
+    speed: fc.integer({ min: 1, max: 5 }),
+    durationSec: fc.double({ min: 2, max: 20, noNaN: true }),
+    oddsMode: fc.constantFrom('fair', 'weighted'),
+    hiddenOdds: fc.boolean(),
+    removeWinners: fc.boolean(),
+    options: fc
+      .array(optionArbitrary, { minLength: 2, maxLength: 100, size: 'max' })
+      .filter((options) => options.some(({ enabled }) => enabled)),
+  },
+  plainRecord,
+);
 
 describe('encodeInlineCode', () => {
   it('writes unpadded base64url that Node’s zlib inflates to the JSON', () => {
@@ -133,11 +143,16 @@ describe('decodeInlineCode', () => {
   });
 
   it('returns a problem or the original wheel for any damaged code', () => {
-    const edit = fc.tuple(fc.nat(code.length - 1), fc.nat(8), fc.stringMatching(/^[\w=+/ -]{0,8}$/));
+    const edit = fc.tuple(
+      fc.nat(code.length - 1),
+      fc.nat(8),
+      fc.stringMatching(/^[\w=+/ -]{0,8}$/),
+    );
     fc.assert(
       fc.property(fc.array(edit, { minLength: 1, maxLength: 4 }), (edits) => {
         const damagedCode = edits.reduce(
-          (text, [index, length, insertion]) => text.slice(0, index) + insertion + text.slice(index + length),
+          (text, [index, length, insertion]) =>
+            text.slice(0, index) + insertion + text.slice(index + length),
           code,
         );
         const result = decodeInlineCode(damagedCode);

@@ -1,6 +1,11 @@
 import { isLinkReusable } from './shareLink';
 
-const link = { code: 'K7QM2XRD', wheelId: 'wheel-1', createdAt: '2027-01-11T12:00:00Z', payloadHash: 'a' };
+const link = {
+  code: 'K7QM2XRD',
+  wheelId: 'wheel-1',
+  createdAt: '2027-01-11T12:00:00Z',
+  payloadHash: 'a',
+};
 
 describe('isLinkReusable', () => {
   it.each([

@@ -64,7 +64,7 @@ export function FigureLayout({
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
+const useStyles = createStylesHook(({ colors, spacing }) => ({
   root: { flex: 1 },
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   pane: { flex: 1 },
@@ -79,5 +79,10 @@ const useStyles = createStylesHook(({ spacing }) => ({
   },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   centered: { justifyContent: 'center' },
-  footer: { paddingVertical: spacing.sm },
+  footer: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -34,7 +34,7 @@ export function CodeField({ session }: { session: ImportSession }): ReactNode {
       <TextField
         label="Code or link"
         showsLabel={false}
-        placeholder="K7QM 2XRD"
+        placeholder="Type or paste"
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitField}

@@ -12,23 +12,11 @@ import type { WheelStyle } from '../../../domain/wheelContent';
 import { createStylesHook, useTheme } from '../../../theme';
 import { useRunAction } from '../../errors';
 import { WHEEL_STYLE_NAMES, WheelView } from '../../wheel';
+import { createSegmentSource } from '../createSegmentSource';
 import { FigureLayout } from '../FigureLayout';
-import { Note } from '../Note';
 import { useExclusiveTask } from '../useExclusiveTask';
+import { Note } from './Note';
 import { PreviewOptions } from './PreviewOptions';
-
-function createSegmentSource({ options, oddsMode, hiddenOdds }: SharePayload): SegmentSource {
-  return {
-    oddsMode,
-    hiddenOdds,
-    options: options.map((option, index) => ({
-      ...option,
-      id: String(index),
-      winCount: 0,
-      removed: false,
-    })),
-  };
-}
 
 function WheelPicture({
   source,

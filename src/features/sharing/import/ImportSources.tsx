@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Linking, View } from 'react-native';
 
-import { Banner, Button, Section, Text } from '../../../components';
+import { Banner, Button, Section, Text, useWindowLayout } from '../../../components';
 import type { PartChunks } from '../../../domain/qrParts';
 import { createStylesHook } from '../../../theme';
 import { ButtonRow } from '../ButtonRow';
@@ -11,6 +11,7 @@ import { useExclusiveTask } from '../useExclusiveTask';
 import { CodeField } from './CodeField';
 import { describeProblem, type ImportProblem } from './importProblems';
 import type { ImportSession } from './importSession';
+import { Note } from './Note';
 import { Viewfinder } from './Viewfinder';
 
 /** `aria-live` works only on Android, and someone who aims a camera is not reading the screen. */
@@ -43,7 +44,14 @@ function ScanProgress({ chunks }: { chunks: PartChunks }): ReactNode {
 function CameraButton({ session }: { session: ImportSession }): ReactNode {
   const { camera, startCamera, stopCamera } = session;
   if (camera === 'on')
-    return <Button icon="close" label="Stop camera" onPress={() => stopCamera('off')} />;
+    return (
+      <Button
+        icon="close"
+        label="Stop"
+        aria-label="Stop camera"
+        onPress={() => stopCamera('off')}
+      />
+    );
   if (camera === 'off')
     return <Button variant="primary" icon="qrcode-scan" label="Scan QR" onPress={startCamera} />;
   if (camera !== 'blocked')
@@ -61,10 +69,11 @@ function CameraButton({ session }: { session: ImportSession }): ReactNode {
 export function ImportSources({ session }: { session: ImportSession }): ReactNode {
   const { camera, chunks, failure, pickImages } = session;
   const [isPicking, runExclusive] = useExclusiveTask();
+  const { isShort } = useWindowLayout();
   const isCameraAvailable = camera === 'off' || camera === 'on';
   return (
     <FigureLayout
-      heightFraction={0.5}
+      heightFraction={isShort ? 0.46 : 0.56}
       renderFigure={(size) => <Viewfinder session={session} size={size} />}
     >
       {chunks && <ScanProgress chunks={chunks} />}
@@ -83,6 +92,7 @@ export function ImportSources({ session }: { session: ImportSession }): ReactNod
         {failure?.source === 'text' && <ProblemBanner problem={failure.problem} />}
         <CodeField session={session} />
       </Section>
+      <Note icon="eye-outline" text="You see a preview before anything is saved." />
     </FigureLayout>
   );
 }

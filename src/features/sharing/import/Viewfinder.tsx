@@ -9,7 +9,7 @@ import { createStylesHook, useTheme } from '../../../theme';
 import type { CameraStatus, ImportSession } from './importSession';
 
 const CORNERS_PATH =
-  'M7 21V13Q7 7 13 7H21M79 7H87Q93 7 93 13V21M93 79V87Q93 93 87 93H79M21 93H13Q7 93 7 87V79';
+  'M7 19V13Q7 7 13 7H19M81 7H87Q93 7 93 13V19M93 81V87Q93 93 87 93H81M19 93H13Q7 93 7 87V81';
 
 interface PlaceholderContent {
   /** The default is the brand mark. */
@@ -21,7 +21,7 @@ interface PlaceholderContent {
 const NO_ACCESS: PlaceholderContent = {
   icon: 'camera-off-outline',
   title: 'No camera access',
-  hint: 'Pick an image or paste the code instead.',
+  hint: 'Pick an image or paste the code.',
 };
 
 const PLACEHOLDERS: Record<Exclude<CameraStatus, 'on'>, PlaceholderContent> = {
@@ -68,7 +68,7 @@ export function Viewfinder({ session, size }: { session: ImportSession; size: nu
   const isFocused = useIsFocused();
   const { camera, isFetching, handleScan, stopCamera } = session;
   return (
-    <View style={[styles.frame, { width: size, height: size }]}>
+    <View style={[styles.frame, { minWidth: size, height: size }]}>
       {camera === 'on' && isFocused && (
         <ScannerView
           onScan={handleScan}
@@ -102,7 +102,7 @@ export function Viewfinder({ session, size }: { session: ImportSession; size: nu
 
 const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
   frame: {
-    justifyContent: 'center',
+    alignSelf: 'stretch',
     overflow: 'hidden',
     borderRadius: radius.xl,
     borderWidth: 1,
@@ -111,6 +111,13 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
     boxShadow: shadow.card,
   },
   corners: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  placeholder: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xl },
+  // Out of flow, so that long text cannot widen the frame.
+  placeholder: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
   texts: { gap: spacing.xxs },
 }));

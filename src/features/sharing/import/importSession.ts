@@ -124,9 +124,10 @@ export function createImportSession(
 
       openLink(url) {
         readTexts('link', [url]);
-        if (get().chunks && !get().failure) void get().startCamera();
+        const { chunks, failure, isFetching, startCamera } = get();
         // The field keeps a link that failed to load, so that Continue can try it again.
-        if (get().isFetching) set({ text: url });
+        if (isFetching) set({ text: url });
+        else if (chunks && !failure) void startCamera();
       },
 
       async pickImages() {

@@ -40,8 +40,8 @@ export function LinkCard({ share, wheel, payload, isOffline }: LinkCardProps): R
           Link and short code
         </Text>
         <Text variant="caption" tone="muted">
-          Uploads this wheel’s name, options and settings. Anyone with the link can add it. The
-          upload is deleted after one year.
+          Uploads the wheel’s name, options and settings for anyone with the link. Deleted after one
+          year.
         </Text>
       </View>
       {hasFailed && <FieldError message={LINK_OFFLINE_MESSAGE} />}

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { createStylesHook } from '../../../theme';
-import { computeSymbolSize, QR_BACKGROUND, QR_LEVEL } from './qrGeometry';
+import { measureModules, QR_BACKGROUND, QR_LEVEL } from './qrGeometry';
 
 interface QrCardProps {
   text: string;
@@ -15,7 +15,7 @@ interface QrCardProps {
 /** A QR code, black on white in every theme. */
 export const QrCard = memo(function QrCard({ text, label, size }: QrCardProps): ReactNode {
   const styles = useStyles();
-  const symbolSize = computeSymbolSize(text, size, PixelRatio.get());
+  const { moduleCount, moduleSize } = measureModules(text, size);
   return (
     <View
       accessible
@@ -23,7 +23,12 @@ export const QrCard = memo(function QrCard({ text, label, size }: QrCardProps): 
       aria-label={label}
       style={[styles.card, { width: size, height: size }]}
     >
-      <QRCode value={text} size={symbolSize} ecl={QR_LEVEL} backgroundColor={QR_BACKGROUND} />
+      <QRCode
+        value={text}
+        size={moduleCount * moduleSize}
+        ecl={QR_LEVEL}
+        backgroundColor={QR_BACKGROUND}
+      />
     </View>
   );
 });

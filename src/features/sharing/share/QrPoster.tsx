@@ -6,7 +6,7 @@ import Svg, { G, Rect, Text, TSpan } from 'react-native-svg';
 import { BrandMark } from '../../../components';
 import { FONT_FAMILIES, useTheme } from '../../../theme';
 import { computePosterLayout, estimateTextWidth } from './posterLayout';
-import { computeSymbolSize, QR_BACKGROUND, QR_LEVEL } from './qrGeometry';
+import { measureModules, QR_BACKGROUND, QR_LEVEL } from './qrGeometry';
 
 interface QrPosterProps {
   wheelName: string;
@@ -45,7 +45,9 @@ export const QrPoster = memo(function QrPoster({
           <Rect width={width} height={height} fill={colors.background} />
           {cards.map(({ x, y }, index) => {
             const text = qrTexts[index] ?? '';
-            const symbolSize = computeSymbolSize(text, cardSize, 1);
+            const { moduleCount, moduleSize } = measureModules(text, cardSize);
+            // Whole pixels keep the edges of the modules sharp.
+            const symbolSize = moduleCount * Math.floor(moduleSize);
             const inset = Math.round((cardSize - symbolSize) / 2);
             return (
               <G key={text} transform={`translate(${x} ${y})`}>

@@ -9,10 +9,10 @@ import type { Wheel } from '../../../domain/wheel';
 import { useServices } from '../../../services/Services';
 import { ButtonRow } from '../ButtonRow';
 import { FigureLayout } from '../FigureLayout';
-import { Note } from '../Note';
 import { LinkCard } from './LinkCard';
 import { PartControls } from './PartControls';
 import { QrCard } from './QrCard';
+import { ScanHint } from './ScanHint';
 import { ShareImageButton } from './ShareImageButton';
 import { useCopyText } from './useCopyText';
 import { usePartCycle } from './usePartCycle';
@@ -38,26 +38,19 @@ export function ShareOptions({
 
   return (
     <FigureLayout
-      heightFraction={0.48}
+      heightFraction={0.52}
       minFigureSize={MIN_QR_SIZE}
       renderFigure={(size) => (
         <QrCard text={qrTexts[cycle.index] ?? ''} label={qrLabel} size={size} />
       )}
     >
       {hasParts && <PartControls {...cycle} />}
-      <Note
-        icon="line-scan"
-        text={
-          hasParts
-            ? 'Keep scanning until every part is read.'
-            : 'Scan with a camera. Works without internet.'
-        }
-      />
+      <ScanHint payload={payload} hasParts={hasParts} />
       {payload.hiddenOdds && (
         <Banner
           icon="eye-outline"
           title="The recipient will see the weights"
-          message="Odds stay hidden while it spins, but the Editor shows them."
+          message="They show in the Editor, but not on a spin."
         />
       )}
       <ButtonRow>
@@ -73,7 +66,6 @@ export function ShareOptions({
         />
       </ButtonRow>
       {share && <LinkCard share={share} wheel={wheel} payload={payload} isOffline={isOffline} />}
-      <Note icon="shield-check-outline" text="Wins, history and the lock are never shared." />
     </FigureLayout>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Text, type IconName } from '../../components';
-import { createStylesHook, useTheme } from '../../theme';
+import { Icon, Text, type IconName } from '../../../components';
+import { createStylesHook, useTheme } from '../../../theme';
 
 /** A line of small print with an icon. */
 export function Note({ icon, text }: { icon: IconName; text: string }): ReactNode {
