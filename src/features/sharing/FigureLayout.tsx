@@ -43,12 +43,16 @@ export function FigureLayout({
 
   const figure = size && renderFigure(getFigureSize(size));
   return (
-    <View onLayout={handleLayout} style={[styles.root, isLandscape && styles.row]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.root, isLandscape && styles.row, isTablet && styles.wideGap]}
+    >
       {isLandscape && <View style={styles.sideFigure}>{figure}</View>}
       <View style={[styles.pane, isLandscape && styles.sidePane]}>
         <KeyboardAwareScrollView
           bottomOffset={spacing.xl}
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
           contentContainerStyle={[
             styles.column,
             styles.content,
@@ -67,6 +71,7 @@ export function FigureLayout({
 const useStyles = createStylesHook(({ colors, spacing }) => ({
   root: { flex: 1 },
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+  wideGap: { gap: spacing.xxl },
   pane: { flex: 1 },
   sidePane: { maxWidth: MAX_COLUMN_WIDTH },
   sideFigure: { justifyContent: 'center', paddingStart: spacing.lg, paddingBottom: spacing.sm },
@@ -77,7 +82,7 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     maxWidth: MAX_COLUMN_WIDTH,
     paddingHorizontal: spacing.lg,
   },
-  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   centered: { justifyContent: 'center' },
   footer: {
     paddingTop: spacing.md,

@@ -105,6 +105,6 @@ export function ImportPreview({ payload, onAdded }: ImportPreviewProps): ReactNo
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  summary: { gap: 10 },
+  summary: { gap: 10, marginBottom: spacing.xs },
   pills: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs + 2 },
 }));

@@ -69,6 +69,7 @@ function CameraButton({ session }: { session: ImportSession }): ReactNode {
 export function ImportSources({ session }: { session: ImportSession }): ReactNode {
   const { camera, chunks, failure, pickImages } = session;
   const [isPicking, runExclusive] = useExclusiveTask();
+  const styles = useStyles();
   const { isShort } = useWindowLayout();
   const isCameraAvailable = camera === 'off' || camera === 'on';
   return (
@@ -88,15 +89,18 @@ export function ImportSources({ session }: { session: ImportSession }): ReactNod
           onPress={() => runExclusive(pickImages)}
         />
       </ButtonRow>
-      <Section title="Code or link">
-        {failure?.source === 'text' && <ProblemBanner problem={failure.problem} />}
-        <CodeField session={session} />
-      </Section>
+      <View style={styles.codeSection}>
+        <Section title="Code or link">
+          {failure?.source === 'text' && <ProblemBanner problem={failure.problem} />}
+          <CodeField session={session} />
+        </Section>
+      </View>
       <Note icon="eye-outline" text="You see a preview before anything is saved." />
     </FigureLayout>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
+  codeSection: { marginTop: spacing.sm },
   progress: { gap: 6, paddingHorizontal: spacing.xs },
 }));

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { BrandMark, COMPACT_FONT_SCALE, Icon, Text, type IconName } from '../../../components';
 import { useServices } from '../../../services/Services';
 import { createStylesHook, useTheme } from '../../../theme';
 import type { CameraStatus, ImportSession } from './importSession';
 
-const CORNERS_PATH =
-  'M7 19V13Q7 7 13 7H19M81 7H87Q93 7 93 13V19M93 81V87Q93 93 87 93H81M19 93H13Q7 93 7 87V81';
+const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
+const CORNER_INSET = 18;
+const CORNER_WIDTH = 3;
 
 interface PlaceholderContent {
   /** The default is the brand mark. */
@@ -76,17 +76,9 @@ export function Viewfinder({ session, size }: { session: ImportSession; size: nu
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View aria-hidden style={styles.corners}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100">
-          <Path
-            d={CORNERS_PATH}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={400 / size}
-            strokeLinecap="round"
-          />
-        </Svg>
-      </View>
+      {CORNERS.map((corner) => (
+        <View key={corner} style={[styles.corner, styles[corner]]} />
+      ))}
       {isFetching && (
         <View aria-live="polite" style={styles.placeholder}>
           <ActivityIndicator aria-hidden size="large" color={colors.accent} />
@@ -110,7 +102,41 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow.card,
   },
-  corners: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  corner: {
+    position: 'absolute',
+    width: 36,
+    height: 36,
+    margin: CORNER_INSET,
+    borderColor: colors.accent,
+  },
+  topLeft: {
+    top: 0,
+    left: 0,
+    borderTopWidth: CORNER_WIDTH,
+    borderLeftWidth: CORNER_WIDTH,
+    borderTopLeftRadius: radius.md,
+  },
+  topRight: {
+    top: 0,
+    right: 0,
+    borderTopWidth: CORNER_WIDTH,
+    borderRightWidth: CORNER_WIDTH,
+    borderTopRightRadius: radius.md,
+  },
+  bottomLeft: {
+    bottom: 0,
+    left: 0,
+    borderBottomWidth: CORNER_WIDTH,
+    borderLeftWidth: CORNER_WIDTH,
+    borderBottomLeftRadius: radius.md,
+  },
+  bottomRight: {
+    bottom: 0,
+    right: 0,
+    borderBottomWidth: CORNER_WIDTH,
+    borderRightWidth: CORNER_WIDTH,
+    borderBottomRightRadius: radius.md,
+  },
   // Out of flow, so that long text cannot widen the frame.
   placeholder: {
     ...StyleSheet.absoluteFill,

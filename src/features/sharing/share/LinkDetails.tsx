@@ -33,22 +33,22 @@ export function LinkDetails({
   const url = getLinkUrl(shareOrigin, link.code);
   return (
     <>
-      <View style={styles.codeRow}>
-        <View aria-live="polite" style={styles.texts}>
-          <Text variant="overline" tone="muted">
-            Short code
-          </Text>
-          <Text variant="hero" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.code}>
-            {formatShortCode(link.code)}
-          </Text>
+      <View aria-live="polite">
+        <View style={styles.codeRow}>
+          <View style={styles.texts}>
+            <Text variant="overline" tone="muted">
+              Short code
+            </Text>
+            <Text variant="hero" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.code}>
+              {formatShortCode(link.code)}
+            </Text>
+          </View>
+          <IconButton
+            icon="content-copy"
+            label="Copy short code"
+            onPress={() => copyText(link.code, 'Short code copied')}
+          />
         </View>
-        <IconButton
-          icon="content-copy"
-          label="Copy short code"
-          onPress={() => copyText(link.code, 'Short code copied')}
-        />
-      </View>
-      <View>
         <Text selectable variant="captionStrong" tone="accent">
           {url}
         </Text>

@@ -5,7 +5,7 @@ import Svg, { G, Rect, Text, TSpan } from 'react-native-svg';
 
 import { BrandMark } from '../../../components';
 import { FONT_FAMILIES, useTheme } from '../../../theme';
-import { computePosterLayout, estimateTextWidth } from './posterLayout';
+import { computePosterLayout, fitCaption } from './posterLayout';
 import { measureModules, QR_BACKGROUND, QR_LEVEL } from './qrGeometry';
 
 interface QrPosterProps {
@@ -29,6 +29,7 @@ export const QrPoster = memo(function QrPoster({
   const viewSize = { width: width / pixelRatio, height: height / pixelRatio };
   const textX = margin + 14 * unit;
   const textWidth = width - margin - textX;
+  const caption = fitCaption(wheelName, textWidth, { min: 3 * unit, max: 5.4 * unit });
 
   useEffect(() => {
     // iOS takes the size of the capture in points, and Android in pixels.
@@ -71,10 +72,10 @@ export const QrPoster = memo(function QrPoster({
             y={captionY + 10.5 * unit}
             fill={colors.text}
             fontFamily={`${FONT_FAMILIES.bold}, sans-serif`}
-            fontSize={Math.min(5.4 * unit, textWidth / estimateTextWidth(wheelName))}
+            fontSize={caption.fontSize}
           >
             {/* With inlineSize the system lays the text out, which joins Arabic letters. */}
-            <TSpan inlineSize={textWidth}>{wheelName}</TSpan>
+            <TSpan inlineSize={textWidth}>{caption.text}</TSpan>
           </Text>
           <Text
             x={textX}

@@ -1,3 +1,10 @@
+import type { Range } from '../../../domain/limits';
+import { computeSum } from '../../../domain/odds';
+import { appendSuffix, countCodePoints } from '../../../domain/text';
+
+/** The widest Latin letters, and everything from the symbol blocks up: emoji and East Asian text. */
+const WIDE_CHARACTER = /[@MWmw\u{2190}-\u{10FFFF}]/u;
+
 /** Positions in the shared image, in pixels. */
 export interface PosterLayout {
   width: number;
@@ -26,10 +33,15 @@ export function computePosterLayout(partCount: number): PosterLayout {
   const width = getGridSize(columnCount) + 2 * margin;
   const unit = width / 100;
   const captionY = margin + getGridSize(rowCount);
-  const cards = Array.from({ length: partCount }, (_, index) => ({
-    x: margin + (index % columnCount) * (cardSize + gap),
-    y: margin + Math.floor(index / columnCount) * (cardSize + gap),
-  }));
+  const cards = Array.from({ length: partCount }, (_, index) => {
+    const rowIndex = Math.floor(index / columnCount);
+    const rowLength = Math.min(columnCount, partCount - rowIndex * columnCount);
+    return {
+      x:
+        Math.round((width - getGridSize(rowLength)) / 2) + (index % columnCount) * (cardSize + gap),
+      y: margin + rowIndex * (cardSize + gap),
+    };
+  });
   return {
     width,
     height: Math.round(captionY + 22 * unit),
@@ -41,8 +53,20 @@ export function computePosterLayout(partCount: number): PosterLayout {
   };
 }
 
-/** SVG cannot measure text. This is an upper estimate of the width of `text`, in em. */
-export function estimateTextWidth(text: string): number {
-  const widths = Array.from(text, (character) => (/[ -?a-ln-vx-z]/.test(character) ? 0.62 : 1.25));
-  return widths.reduce((total, width) => total + width, 0);
+/** SVG cannot measure text. This is a generous estimate of the width of `text`, in em. */
+function estimateTextWidth(text: string): number {
+  return computeSum(
+    Array.from(text, (character) => (WIDE_CHARACTER.test(character) ? 1.25 : 0.65)),
+  );
+}
+
+/** Shrinks `text` within `fontSizes` to fit one line of `maxWidth`, and then shortens it. */
+export function fitCaption(
+  text: string,
+  maxWidth: number,
+  fontSizes: Range,
+): { text: string; fontSize: number } {
+  const fontSize = Math.min(fontSizes.max, maxWidth / estimateTextWidth(text));
+  if (fontSize >= fontSizes.min) return { text, fontSize };
+  return fitCaption(appendSuffix(text, '…', countCodePoints(text) - 1), maxWidth, fontSizes);
 }
