@@ -21,7 +21,7 @@ function convertDigit(character: string): string {
 }
 
 /** Rewrites a typed number with ASCII digits, a decimal point and no digit grouping. */
-export function normalizeNumber(text: string): string {
+function normalizeNumber(text: string): string {
   return Array.from(text.normalize('NFKC').replace(DIRECTION_MARKS, ''), convertDigit)
     .join('')
     .replace(/\s+/g, ' ')

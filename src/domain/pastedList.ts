@@ -1,6 +1,5 @@
 import type { OptionFields } from './draftOptions';
 import { LIMITS } from './limits';
-import { normalizeNumber } from './numberInput';
 import { parsePastedRows, type PastedRow } from './pastedRows';
 import { getOptionFieldError, OPTION_FIELDS } from './wheelDraft';
 
@@ -42,8 +41,9 @@ export interface PasteChoices {
   excludedRowIndexes: ReadonlySet<number>;
 }
 
+/** True for digits without letters: a number, and also a price, date or phone number. */
 function isNumeric(cell: string): boolean {
-  return /^-?[\d.]*\d[\d.]* ?%?$/.test(normalizeNumber(cell));
+  return /\p{Nd}/u.test(cell) && !/\p{L}/u.test(cell.replace(/e[+-]\d+$/i, ''));
 }
 
 function isMailAddress(cell: string): boolean {
@@ -136,19 +136,22 @@ function getFieldsError(fields: OptionFields): string | undefined {
   }).find(Boolean);
 }
 
-/** The header is the first row with several cells, if it has text in a column of numbers. */
-function findHeaderRow({ rows, columns }: PastedList): PastedRow | undefined {
-  const row = rows.find(({ cells }) => cells.filter(Boolean).length > 1);
+/**
+ * The first row with several cells is a header if it has text in a column of numbers. The rows
+ * above it are titles, and are counted too.
+ */
+function countHeaderRows({ rows, columns }: PastedList): number {
+  const rowIndex = rows.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
   const isHeader = columns.some((column) => {
-    const cell = row?.cells[column.index];
+    const cell = rows[rowIndex]?.cells[column.index];
     return column.isNumeric && cell && !isNumeric(cell);
   });
-  return isHeader ? row : undefined;
+  return isHeader ? rowIndex + 1 : 0;
 }
 
 /** Returns one entry a row. An included entry that cannot become an option has an `error`. */
 export function buildPastedEntries(list: PastedList, choices: PasteChoices): PastedEntry[] {
-  const headerRow = findHeaderRow(list);
+  const headerRowCount = countHeaderRows(list);
   let includedCount = 0;
   return list.rows.map((row, rowIndex) => {
     const fields = readFields(row, list, choices);
@@ -162,7 +165,7 @@ export function buildPastedEntries(list: PastedList, choices: PasteChoices): Pas
       lineNumber: row.lineNumber,
       fields,
       isIncluded,
-      isLikelyHeader: row === headerRow,
+      isLikelyHeader: rowIndex < headerRowCount,
       error: isIncluded ? error : undefined,
     };
   });

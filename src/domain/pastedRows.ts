@@ -12,6 +12,9 @@ export interface PastedRow {
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 /** The byte order mark, zero-width space, soft hyphen, word joiner and direction embeddings. */
 const INVISIBLE_CHARACTER = /[\uFEFF\u200B\u00AD\u2060\u202A-\u202E]/g;
+/** Matching the character before the separators keeps the search linear. */
+const TRAILING_SEPARATORS = /(^|[^ ,;\n])[ ,;]+$/gm;
+const CODE_FENCE = /^```\w*$/gm;
 const BRACKETED_ADDRESS = /<[^\s<>@]+@[^\s<>@]+>/;
 const RECIPIENT_SEPARATOR = /(@[^\s,;<>"@]+>?) *[,;]/g;
 const RECIPIENT_HEADER = /^ *(to|cc|bcc|from):/i;
@@ -23,7 +26,7 @@ const CSV_LINES = {
 
 function cleanCell(cell: string): string {
   const text = cell.replace(/\s+/g, ' ').trim();
-  return isBlank(text) ? '' : text.replace(/[ ,;]+$/, '');
+  return isBlank(text) ? '' : text.replace(TRAILING_SEPARATORS, '$1');
 }
 
 function parseDelimitedText(text: string, delimiter: string): string[][] {
@@ -57,7 +60,7 @@ function splitSingleLine(text: string): string[] {
   if (BRACKETED_ADDRESS.test(line) && !line.includes('\t')) return splitRecipients(line);
   // In "$1,000, $500" only a comma before a space separates two options.
   const comma = /\d,\d/.test(line) && line.includes(', ') ? ', ' : ',';
-  const delimiter = ['\t', ';'].find((candidate) => line.slice(0, -1).includes(candidate)) ?? comma;
+  const delimiter = ['\t', ';'].find((candidate) => line.includes(candidate)) ?? comma;
   // A quote opens a cell only directly after the delimiter.
   const cellStart = new RegExp(`${delimiter} *"`, 'g');
   return parseDelimitedText(line.replace(cellStart, `${delimiter}"`), delimiter).flat();
@@ -100,7 +103,12 @@ function splitRows(text: string): PastedRow[] {
 
 /** Splits text copied from notes, mail or a spreadsheet into rows. Blank rows are omitted. */
 export function parsePastedRows(text: string): PastedRow[] {
-  const rows = splitRows(text.replace(LINE_BREAK, '\n').replace(INVISIBLE_CHARACTER, ''))
+  const plainText = text
+    .replace(LINE_BREAK, '\n')
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(CODE_FENCE, '')
+    .replace(TRAILING_SEPARATORS, '$1');
+  const rows = splitRows(plainText)
     .map((row) => ({ ...row, cells: row.cells.map(cleanCell) }))
     .filter(({ cells }) => cells.some(Boolean));
   const lines = removeListMarkers(rows.map(({ cells }) => cells.join('\t')));

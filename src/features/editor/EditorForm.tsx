@@ -24,7 +24,7 @@ const TABS = [
   { value: 'look', label: 'Look' },
 ] as const;
 const PREVIEW_HEIGHT_FRACTION = 0.27;
-const TAB_BAR_INDEXES = [1];
+const TAB_BAR_INDEX = 1;
 /** Room between the focused field and the keyboard, for the field's error. */
 const KEYBOARD_GAP = 48;
 
@@ -74,8 +74,8 @@ export function EditorForm({ store, wheel, includesPreview }: EditorFormProps): 
         bottomOffset={pinsTabs ? KEYBOARD_GAP : spacing.xl}
         disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        stickyHeaderIndices={pinsTabs ? TAB_BAR_INDEXES : undefined}
+        keyboardDismissMode="interactive"
+        stickyHeaderIndices={pinsTabs ? [TAB_BAR_INDEX] : []}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
       >
         <View style={[styles.preview, { height: previewHeight }]}>

@@ -9,7 +9,7 @@ const PREVIEW_DELAY_MS = 150;
 
 export type EditorTab = 'options' | 'rules' | 'look';
 
-/** Asks the field to scroll into view, take the focus, or both. The field clears the request. */
+/** Asks a field to take the focus, after scrolling to the top of the form if `scrolls` is set. */
 export type FieldRequest = FieldPath & { scrolls: boolean };
 
 export interface EditorState {

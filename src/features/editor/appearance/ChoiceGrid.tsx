@@ -1,27 +1,37 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Section, Touchable, useWindowLayout } from '../../../components';
+import { Section, Touchable } from '../../../components';
 import { createStylesHook } from '../../../theme';
+import { Swatch } from './Swatch';
 
-interface ChoiceGridProps<Value extends string | null> {
+/** Twelve columns in a wide sheet and six on a phone, widest first. */
+const GRID_SIZES = [
+  { minWindowWidth: 600, cellWidth: '8.33%', swatchSize: 36 },
+  { minWindowWidth: 375, cellWidth: '16.66%', swatchSize: 46 },
+] as const;
+const NARROW_GRID_SIZE = { cellWidth: '16.66%', swatchSize: 36 } as const;
+
+interface ChoiceGridProps {
   title: string;
-  choices: readonly { value: Value; label: string }[];
+  choices: readonly { value: string; label: string }[];
   selectedValue: string | null;
-  renderChoice(value: Value, isSelected: boolean): ReactNode;
-  onSelect(value: Value): void;
+  getSwatch(value: string, isSelected: boolean): { color: string; icon: string | null };
+  onSelect(value: string): void;
 }
 
 /** Rows of square radio buttons under a heading. */
-export function ChoiceGrid<Value extends string | null>({
+export function ChoiceGrid({
   title,
   choices,
   selectedValue,
-  renderChoice,
+  getSwatch,
   onSelect,
-}: ChoiceGridProps<Value>): ReactNode {
+}: ChoiceGridProps): ReactNode {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useWindowLayout();
+  const windowWidth = useWindowDimensions().width;
+  const { cellWidth, swatchSize } =
+    GRID_SIZES.find(({ minWindowWidth }) => windowWidth >= minWindowWidth) ?? NARROW_GRID_SIZE;
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
@@ -32,10 +42,10 @@ export function ChoiceGrid<Value extends string | null>({
             aria-label={label}
             aria-checked={value === selectedValue}
             onPress={() => onSelect(value)}
-            style={[styles.cell, (isLandscape || isTablet) && styles.narrowCell]}
+            style={[styles.cell, { width: cellWidth }]}
           >
             <View style={[styles.ring, value === selectedValue && styles.selectedRing]}>
-              {renderChoice(value, value === selectedValue)}
+              <Swatch {...getSwatch(value, value === selectedValue)} size={swatchSize} />
             </View>
           </Touchable>
         ))}
@@ -44,11 +54,9 @@ export function ChoiceGrid<Value extends string | null>({
   );
 }
 
-const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  // Six columns on a phone and twelve in a wide sheet.
-  cell: { width: '16.66%', alignItems: 'center' },
-  narrowCell: { width: '8.33%' },
+const useStyles = createStylesHook(({ colors, radius }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  cell: { alignItems: 'center' },
   ring: { padding: 3, borderRadius: radius.sm + 5, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.accent },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, FieldError, TextField } from '../../../components';
+import { optionContentSchema } from '../../../domain/wheelContent';
 import { createStylesHook, useTheme } from '../../../theme';
 import { ChoiceGrid } from './ChoiceGrid';
 import { describeColor, EXTRA_COLORS, parseHexColor } from './colors';
@@ -33,15 +34,15 @@ export function ColorPicker({ color, onChange, onSelect }: ColorPickerProps): Re
   }
 
   function submitHex(): void {
-    const typedColor = parseHexColor(hexText);
-    if (typedColor) onSelect(typedColor);
-    else setError('Use a color like #F0CB72');
+    const result = optionContentSchema.shape.color.safeParse(parseHexColor(hexText) ?? hexText);
+    if (result.success) onSelect(result.data);
+    else setError(result.error.issues[0]?.message);
   }
 
   const field = (
     <View style={styles.field}>
       <View style={styles.hexLine}>
-        <Swatch color={color} icon={null} />
+        <Swatch color={color} icon={null} size={50} />
         <TextField
           label="Hex color"
           showsLabel={false}
@@ -69,9 +70,10 @@ export function ColorPicker({ color, onChange, onSelect }: ColorPickerProps): Re
           title={title}
           choices={colors.map((value) => ({ value, label: describeColor(value) }))}
           selectedValue={color.toUpperCase()}
-          renderChoice={(value, isSelected) => (
-            <Swatch color={value} icon={isSelected ? 'check-bold' : null} />
-          )}
+          getSwatch={(value, isSelected) => ({
+            color: value,
+            icon: isSelected ? 'check-bold' : null,
+          })}
           onSelect={onSelect}
         />
       ))}
@@ -85,7 +87,6 @@ const useStyles = createStylesHook(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingStart: spacing.sm,
   },
   hexField: { flex: 1 },
 }));

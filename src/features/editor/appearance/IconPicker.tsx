@@ -6,7 +6,6 @@ import { createStylesHook, useTheme } from '../../../theme';
 import { ChoiceGrid } from './ChoiceGrid';
 import { PickerLayout } from './PickerLayout';
 import { searchIcons } from './searchIcons';
-import { Swatch } from './Swatch';
 
 interface IconPickerProps {
   icon: string | null;
@@ -45,9 +44,10 @@ export function IconPicker({ icon, color, onSelect }: IconPickerProps): ReactNod
           title={title}
           choices={choices}
           selectedValue={icon}
-          renderChoice={(value, isSelected) => (
-            <Swatch color={isSelected ? color : colors.surface} icon={value} />
-          )}
+          getSwatch={(value, isSelected) => ({
+            color: isSelected ? color : colors.surface,
+            icon: value,
+          })}
           onSelect={onSelect}
         />
       ))}

@@ -12,14 +12,14 @@ interface OptionChanceProps {
   store: EditorStore;
   optionId: string;
   /** Shown in place of the percentage. */
-  mask?: string;
+  replacement?: string;
 }
 
 /** Subscribes on its own, so that a new weight renders the other rows' percentages only. */
 export const OptionChance = memo(function OptionChance({
   store,
   optionId,
-  mask,
+  replacement,
 }: OptionChanceProps): ReactNode {
   const styles = useStyles();
   const probability = useStore(
@@ -36,8 +36,8 @@ export const OptionChance = memo(function OptionChance({
       >
         Chance
       </Text>
-      <Text variant="heading" tone={mask || probability === 0 ? 'muted' : 'accent'}>
-        {mask ?? formatPercentage(probability)}
+      <Text variant="heading" tone={replacement || probability === 0 ? 'muted' : 'accent'}>
+        {replacement ?? formatPercentage(probability)}
       </Text>
     </View>
   );

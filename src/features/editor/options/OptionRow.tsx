@@ -1,5 +1,5 @@
 import { memo, useRef, useState, type ReactNode } from 'react';
-import { View, type TextInput, type TextInputProps } from 'react-native';
+import { useWindowDimensions, View, type TextInput, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 
 import { FieldError, IconButton, Input, Switch, Touchable } from '../../../components';
@@ -20,6 +20,8 @@ import { OptionStatus } from './OptionStatus';
 import type { OptionCommands } from './useOptionCommands';
 
 const MASK = '•••';
+/** Grows with the text size, which moves the switch and Delete to a line of their own. */
+const MIN_NAME_WIDTH = 96;
 
 interface OptionRowProps {
   store: EditorStore;
@@ -49,6 +51,7 @@ export const OptionRow = memo(function OptionRow({
   onEditAppearance,
 }: OptionRowProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const option = useDraftOption(store, optionId);
   const showsAllErrors = useStore(store, (state) => state.showsAllErrors);
   const showsNumbers = useStore(
@@ -90,6 +93,7 @@ export const OptionRow = memo(function OptionRow({
     onBlur: () => setFocusedField(null),
   });
   const label = `Option ${position}`;
+  const unknownChance = option.isPlaceholder || (weightError ?? maxWinsError) ? '–' : undefined;
 
   return (
     <View
@@ -114,10 +118,14 @@ export const OptionRow = memo(function OptionRow({
           {...getInputProps('name')}
           ref={nameRef}
           label={`${label} name`}
-          placeholder={option.isPlaceholder ? 'Add a name' : label}
+          placeholder="Add a name"
           accessibilityHint={nameError}
           autoCorrect={false}
-          style={[styles.name, !option.enabled && styles.disabledName]}
+          style={[
+            { minWidth: MIN_NAME_WIDTH * fontScale },
+            option.name !== '' && styles.name,
+            !option.enabled && styles.disabledName,
+          ]}
         />
         <Switch
           label={`${label} enabled`}
@@ -157,7 +165,11 @@ export const OptionRow = memo(function OptionRow({
             inputMode="numeric"
             error={maxWinsError}
           />
-          <OptionChance store={store} optionId={optionId} mask={masksOdds ? MASK : undefined} />
+          <OptionChance
+            store={store}
+            optionId={optionId}
+            replacement={masksOdds ? MASK : unknownChance}
+          />
         </View>
       )}
       {weightError !== undefined && <FieldError message={weightError} />}
@@ -170,8 +182,7 @@ export const OptionRow = memo(function OptionRow({
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   row: {
     gap: spacing.xs,
-    paddingVertical: 6,
-    paddingHorizontal: 6,
+    padding: 6,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,
@@ -179,7 +190,15 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingEnd: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: 6,
+    paddingEnd: spacing.xs,
+  },
+  // The color stays at full strength on a read-only wheel.
   swatchButton: { alignItems: 'center', justifyContent: 'center', opacity: 1 },
   dimmed: { opacity: 0.4 },
   name: { fontFamily: FONT_FAMILIES.semiBold },

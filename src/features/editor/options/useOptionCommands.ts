@@ -45,8 +45,8 @@ export function useOptionCommands(store: EditorStore): OptionCommands {
     const context: OptionContext = { palette, createId: crypto.createId };
     const getOptions = (): readonly DraftOption[] => store.getState().draft.options;
 
-    function focusField({ id }: DraftOption, field: OptionField): void {
-      store.setState({ fieldRequest: { optionId: id, field, scrolls: false } });
+    function focusField({ id }: DraftOption, field: OptionField, scrolls = false): void {
+      store.setState({ fieldRequest: { optionId: id, field, scrolls } });
     }
 
     function applyWithUndo(message: string, changes: Partial<WheelDraft>): void {
@@ -65,7 +65,8 @@ export function useOptionCommands(store: EditorStore): OptionCommands {
       const options = appendOptions(getOptions(), [{ name: '', isPlaceholder }], context);
       store.updateDraft({ options });
       const newOption = options.at(-1);
-      if (newOption) focusField(newOption, 'name');
+      // A placeholder follows the focused row, so the keyboard's own scrolling reaches it.
+      if (newOption) focusField(newOption, 'name', !isPlaceholder);
     }
 
     return {

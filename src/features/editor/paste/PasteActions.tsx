@@ -28,10 +28,10 @@ function describeReplacement(
   entries: readonly OptionFields[],
 ): string {
   const keptCount = countKeptOptions(options, entries);
-  const removed = `Replace removes ${formatCount(options.length - keptCount, 'current option')}`;
-  if (keptCount === 0) return `${removed}.`;
-  if (keptCount === options.length) return 'Replace keeps the wins and settings of every option.';
-  return `${removed} and keeps ${keptCount}, with wins and settings.`;
+  const removedCount = options.length - keptCount;
+  if (keptCount === 0) return `Replace removes the ${formatCount(removedCount, 'current option')}.`;
+  if (removedCount === 0) return 'Replace keeps every option with its wins.';
+  return `Replace removes ${removedCount} and keeps ${keptCount} with wins.`;
 }
 
 export function PasteActions({
@@ -48,7 +48,8 @@ export function PasteActions({
   const namedOptions = omitUnnamedOptions(options);
   const isWheelBlank = namedOptions.length === 0;
   const fields = entries.filter(({ isIncluded }) => isIncluded).map((entry) => entry.fields);
-  const isValid = fields.length > 0 && entries.every(({ error }) => error === undefined);
+  const invalidEntry = entries.find(({ error }) => error !== undefined);
+  const isValid = fields.length > 0 && !invalidEntry;
   const freeCount = LIMITS.optionCount.max - namedOptions.length;
   const fitsAppended = fields.length <= freeCount;
   const notes = [
@@ -56,6 +57,10 @@ export function PasteActions({
     !fitsAppended && `${TOO_MANY_OPTIONS_MESSAGE}: there is room to add ${freeCount}.`,
     oddsMode === 'fair' && fields.some(({ weight }) => weight) && 'The odds become weighted.',
   ].filter(Boolean);
+
+  const note = invalidEntry
+    ? `Fix or leave out line ${invalidEntry.lineNumber} to continue.`
+    : notes.join(' ');
 
   function submit(mode: PasteMode): void {
     if (isSubmittedRef.current) return;
@@ -65,9 +70,9 @@ export function PasteActions({
 
   return (
     <View style={styles.actions}>
-      {showsNote && isValid && notes.length > 0 && (
+      {showsNote && fields.length > 0 && note !== '' && (
         <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {notes.join(' ')}
+          {note}
         </Text>
       )}
       <View style={styles.buttons}>

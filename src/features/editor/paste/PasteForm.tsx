@@ -13,11 +13,11 @@ import {
 } from '../../../domain/pastedList';
 import { createStylesHook } from '../../../theme';
 import type { EditorStore } from '../editorStore';
-import { Hint } from '../Hint';
 import type { PasteMode } from '../options/useOptionCommands';
 import { ColumnRoles } from './ColumnRoles';
 import { PasteActions } from './PasteActions';
 import { PastedEntryRow } from './PastedEntryRow';
+import { PasteGuide } from './PasteGuide';
 import { PasteSummary } from './PasteSummary';
 
 const DEFAULT_CHOICES: PasteChoices = { roles: {}, excludedRowIndexes: new Set() };
@@ -75,7 +75,10 @@ export function PasteForm({
             value={text.length > MAX_PASTE_LENGTH ? '' : text}
             error={list.error}
             onChangeText={handleTextChange}
-            style={[styles.input, isWide && !isKeyboardVisible && styles.tallInput]}
+            style={[
+              styles.input,
+              isWide && (isKeyboardVisible ? styles.shortInput : styles.tallInput),
+            ]}
           />
           {text !== '' && (
             <IconButton
@@ -97,9 +100,14 @@ export function PasteForm({
           contentContainerStyle={styles.previewContent}
           ListHeaderComponent={
             entries.length === 0 ? (
-              <Hint message="Copy names from notes, mail or a spreadsheet. Bullets and numbering are removed for you." />
+              <PasteGuide />
             ) : (
               <View style={styles.previewHeader}>
+                <ColumnRoles
+                  columns={list.columns}
+                  choices={choices}
+                  onChange={(index, role) => setChoices(assignColumnRole(choices, index, role))}
+                />
                 <PasteSummary
                   entries={entries}
                   onExcludeInvalid={() =>
@@ -107,11 +115,6 @@ export function PasteForm({
                       (index) => !entries[index]?.isIncluded || entries[index].error !== undefined,
                     )
                   }
-                />
-                <ColumnRoles
-                  columns={list.columns}
-                  choices={choices}
-                  onChange={(index, role) => setChoices(assignColumnRole(choices, index, role))}
                 />
               </View>
             )
@@ -148,7 +151,8 @@ const useStyles = createStylesHook(({ spacing }) => ({
   field: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   wideField: { width: '38%', marginEnd: 0 },
   input: { height: 88, paddingEnd: spacing.xxl },
-  tallInput: { height: 180 },
+  shortInput: { height: 64 },
+  tallInput: { height: 156 },
   clearButton: { position: 'absolute', top: 0, end: 0 },
   preview: { flex: 1 },
   previewContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
