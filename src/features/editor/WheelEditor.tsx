@@ -32,7 +32,9 @@ function EditorLayout(props: WheelEditorProps & { store: EditorStore }): ReactNo
   return (
     // A plain background, so that the pinned tabs blend into it. The stage shows the backdrop.
     <Screen background={false} insetsBottom={false}>
-      <EditorHeader {...props} />
+      <View style={styles.header}>
+        <EditorHeader {...props} />
+      </View>
       <View style={styles.panes}>
         {isPreviewBeside && (
           <View style={[styles.side, { marginBottom: Math.max(insets.bottom, spacing.lg) }]}>
@@ -65,6 +67,8 @@ export function WheelEditor(props: WheelEditorProps): ReactNode {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
+  // Keeps the glow of Save above the opaque tab bar.
+  header: { zIndex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
   side: { width: '44%', marginStart: spacing.lg, marginTop: spacing.sm },
 }));
