@@ -378,10 +378,10 @@ describe('Export', () => {
       expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
     });
 
-    it('copies nothing after Cancel', async () => {
+    it('copies nothing after the sheet is closed', async () => {
       await startSlowExport();
 
-      await pressControl('Cancel');
+      await pressControl('Close');
       await advanceTime(5 * READ_DELAY_MS);
 
       expect(setStringAsync).not.toHaveBeenCalled();

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList } from 'react-native';
 
-import { Banner } from '../../components';
 import { getDayBoundaries } from '../../domain/historyDays';
 import { createStylesHook, useTheme } from '../../theme';
 import { DrawRow } from './DrawRow';
@@ -15,7 +14,7 @@ interface DrawListProps {
 }
 
 export function DrawList({ state, bottomInset, onEndReached }: DrawListProps): ReactNode {
-  const { draws, wheels, nextCursor, unreadablePageCount, todayMs } = state;
+  const { draws, wheels, nextCursor, todayMs } = state;
   const { colors } = useTheme();
   const styles = useStyles();
   const formatter = useDrawFormatter();
@@ -36,18 +35,6 @@ export function DrawList({ state, bottomInset, onEndReached }: DrawListProps): R
         />
       )}
       onEndReached={onEndReached}
-      ListHeaderComponent={
-        unreadablePageCount === 0 ? null : (
-          <View style={styles.banner}>
-            <Banner
-              tone="danger"
-              icon="alert-circle"
-              title="Some draws couldn't be read"
-              message="They are not shown, and have not been deleted."
-            />
-          </View>
-        )
-      }
       ListFooterComponent={
         nextCursor === null ? null : (
           <ActivityIndicator
@@ -64,6 +51,5 @@ export function DrawList({ state, bottomInset, onEndReached }: DrawListProps): R
 
 const useStyles = createStylesHook(({ spacing }) => ({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  banner: { marginBottom: spacing.lg },
   footer: { paddingVertical: spacing.lg },
 }));

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Banner, BottomSheet, Button, ListGroup, ListRow } from '../../components';
-import { useShareAnchor } from '../../components/useShareAnchor';
+import { Banner, BottomSheet, Button, ListGroup, ListRow, useShareAnchor } from '../../components';
 import { formatCount } from '../../domain/text';
 import { ExportProgress } from './ExportProgress';
 import type { HistoryFilter } from './historyFilters';
@@ -47,10 +46,7 @@ export function ExportButton({ filter }: { filter: HistoryFilter }): ReactNode {
           </ListGroup>
         )}
         {step.name === 'progress' && (
-          <>
-            <ExportProgress drawCount={step.drawCount} totalCount={filter.drawCount} />
-            <Button label="Cancel" onPress={closeSheet} />
-          </>
+          <ExportProgress drawCount={step.drawCount} totalCount={filter.drawCount} />
         )}
         {step.name === 'copyFailed' && (
           <>
@@ -58,7 +54,7 @@ export function ExportButton({ filter }: { filter: HistoryFilter }): ReactNode {
               tone="danger"
               icon="clipboard-alert-outline"
               title="Couldn't copy the history"
-              message="It may be too long for the clipboard. A file holds all of it."
+              message="It may be too long for the clipboard."
             />
             <Button
               variant="primary"

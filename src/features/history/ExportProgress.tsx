@@ -37,7 +37,8 @@ export function ExportProgress({ drawCount, totalCount }: ExportProgressProps): 
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
-  card: { gap: spacing.md },
+  // As tall as the two choices that it replaces, so that the sheet keeps its size.
+  card: { minHeight: 131, justifyContent: 'center', gap: spacing.md },
   texts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,7 +26,7 @@ export function FilterButton({ filters, selectedFilter, onSelect }: FilterListPr
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <FilterSummary filter={selectedFilter} maxLineCount={1} />
+        <FilterSummary filter={selectedFilter} isCompact />
         <Icon name="chevron-down" color={colors.textMuted} />
       </Touchable>
       <BottomSheet

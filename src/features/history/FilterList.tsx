@@ -33,7 +33,9 @@ export function FilterList({ filters, selectedFilter, onSelect }: FilterListProp
           placeholder="Search wheels"
           showsLabel={false}
           icon="magnify"
+          autoCapitalize="none"
           autoCorrect={false}
+          disableFullscreenUI
           returnKeyType="search"
           value={query}
           onChangeText={setQuery}

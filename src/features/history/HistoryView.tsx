@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Surface, Text } from '../../components';
+import { Banner, Surface, Text } from '../../components';
 import { createStylesHook } from '../../theme';
 import { StorageBanner } from '../errors';
 import { ClearButton } from './ClearButton';
@@ -34,7 +34,7 @@ export function HistoryView({
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= SIDEBAR_MIN_WIDTH * Math.max(1, fontScale);
   const [state, feed] = useHistoryFeed(initialWheelId);
-  const { status, filter, filters, hasUnfinishedOperation } = state;
+  const { status, filter, filters, draws, unreadablePageCount, hasUnfinishedOperation } = state;
   const hasControls = status === 'loaded' && filters.some(({ drawCount }) => drawCount > 0);
   const filterProps = {
     filters,
@@ -73,6 +73,11 @@ export function HistoryView({
           {hasUnfinishedOperation && (
             <View style={styles.toolbar}>
               <StorageBanner />
+            </View>
+          )}
+          {draws.length > 0 && unreadablePageCount > 0 && (
+            <View style={styles.toolbar}>
+              <Banner tone="danger" icon="alert-circle" title="Some draws couldn't be read" />
             </View>
           )}
           <HistoryContent state={state} feed={feed} bottomInset={bottomInset} onSpin={onSpin} />

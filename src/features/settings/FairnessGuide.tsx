@@ -90,7 +90,7 @@ export function FairnessGuide(): ReactNode {
             Picked at random
           </Text>
           <Text tone="muted" centered>
-            The winner is drawn first. The wheel then reveals it.
+            The wheel only reveals the winner.
           </Text>
         </View>
       }

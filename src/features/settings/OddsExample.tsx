@@ -39,7 +39,7 @@ export function OddsExample(): ReactNode {
       </View>
       <View style={styles.legend}>
         <Text variant="caption" tone="muted">
-          The same weighted wheel, and the same chances:
+          Both have the same chances:
         </Text>
         {options.map(({ id, color, weight }, index) => (
           <View key={id} accessible style={styles.legendRow}>

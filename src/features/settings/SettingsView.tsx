@@ -41,7 +41,7 @@ export function SettingsView({ onOpenFairness }: { onOpenFairness(): void }): Re
               <SwitchRow
                 icon={haptics ? 'vibrate' : 'vibrate-off'}
                 label="Haptics"
-                description={haptics ? 'Feel each tick and the win' : 'Off for every wheel'}
+                description={haptics ? 'Ticks and the win' : 'Off for every wheel'}
                 value={haptics}
                 onChange={(value) => saveSettings({ haptics: value })}
               />
