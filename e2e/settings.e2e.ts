@@ -33,7 +33,7 @@ describe('Settings', () => {
     await openTab(page, 'Settings');
 
     await pressButton(page, 'Clear all data');
-    await pressButton(page, 'Unlock Test wheel');
+    await pressButton(page, 'Test wheel, Unlock');
     for (const digit of '1234') await pressButton(page, digit);
     await pressButton(page, 'Continue');
     await pressButton(page, 'Delete everything');

@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
     createOptions: () => ({ wheels: [createWheel(createLockFields(null))] }),
     async prepare(page) {
       await pressSettingsRow(page, 'Clear all data');
-      await pressButton(page, 'Unlock Test wheel');
+      await pressButton(page, 'Test wheel, Unlock');
       await pressButton(page, 'Unlock');
     },
   },

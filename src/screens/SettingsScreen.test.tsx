@@ -80,12 +80,12 @@ describe('Clear all data', () => {
     ]);
 
     const labels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
-    expect(labels).toEqual(['Close', 'Unlock Gala', 'Unlock Expo']);
+    expect(labels).toEqual(['Close', 'Gala, Unlock', 'Expo, Unlock']);
   });
 
   it('continues once the locked wheel is unlocked', async () => {
     const storage = await requestClear([createWheel(createLockFields('1234'))]);
-    await pressControl('Unlock Test wheel');
+    await pressControl('Test wheel, Unlock');
     for (const digit of '1234') await pressControl(digit);
 
     await pressControl('Continue');

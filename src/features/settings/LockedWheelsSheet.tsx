@@ -35,7 +35,7 @@ function LockedWheelList({ onUnlock, onContinue }: LockedWheelListProps): ReactN
           key={id}
           icon="lock"
           label={name}
-          aria-label={`Unlock ${name}`}
+          aria-label={`${name}, Unlock`}
           accessory={
             <Text variant="captionStrong" tone="accent">
               Unlock
