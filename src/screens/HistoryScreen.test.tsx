@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Dimensions } from 'react-native';
+import { getCalendars } from 'expo-localization';
+import { AppState, Dimensions } from 'react-native';
 
 import { createDraw, createDraws, createLockFields, createWheel } from '../../test/factories';
 import { failWrites } from '../../test/memoryStorage';
@@ -11,6 +12,10 @@ import { completeSpin } from '../../test/stores';
 const mockOnRender = jest.fn();
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(),
+}));
 jest.mock('./HistoryScreen', () => {
   const { Profiler } = jest.requireActual('react');
   const { HistoryScreen } = jest.requireActual('./HistoryScreen');
@@ -61,6 +66,8 @@ async function enterPin(pin) {
 
 beforeEach(() => {
   setWindowSize(390, 844);
+  AppState.addEventListener.mockClear();
+  getCalendars.mockReturnValue([{ uses24hourClock: true }]);
   setStringAsync.mockReset().mockResolvedValue(true);
 });
 
@@ -84,6 +91,19 @@ describe('the list', () => {
     await openHistory({ draws: [createDraw({ at: new Date(2027, 0, 4, 14, 5).toISOString() })] });
 
     expect(screen.getByRole('article')).toHaveTextContent(/^\W*AnaTest wheel14:05$/);
+  });
+
+  it('follows a change of the clock setting on return to the app', async () => {
+    await openHistory({ draws: [createDraw({ at: new Date(2027, 0, 4, 14, 5).toISOString() })] });
+    getCalendars.mockReturnValue([{ uses24hourClock: false }]);
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls.forEach(
+        ([type, listener]) => type === 'change' && listener('active'),
+      ),
+    );
+
+    expect(screen.getByRole('article')).toHaveTextContent(/2:05\sPM$/);
   });
 
   it('gives each day one heading', async () => {

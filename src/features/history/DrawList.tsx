@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { getDayBoundaries } from '../../domain/historyDays';
-import { createStylesHook, useTheme } from '../../theme';
+import { createStylesHook } from '../../theme';
 import { DrawRow } from './DrawRow';
 import type { HistoryFeedState } from './historyFeed';
+import { LoadingIndicator } from './LoadingIndicator';
 import { useDrawFormatter } from './useDrawFormatter';
 
 interface DrawListProps {
@@ -15,7 +16,6 @@ interface DrawListProps {
 
 export function DrawList({ state, bottomInset, onEndReached }: DrawListProps): ReactNode {
   const { draws, wheels, nextCursor, todayMs } = state;
-  const { colors } = useTheme();
   const styles = useStyles();
   const formatter = useDrawFormatter();
   return (
@@ -36,13 +36,7 @@ export function DrawList({ state, bottomInset, onEndReached }: DrawListProps): R
       )}
       onEndReached={onEndReached}
       ListFooterComponent={
-        nextCursor === null ? null : (
-          <ActivityIndicator
-            aria-label="Loading older draws"
-            color={colors.accent}
-            style={styles.footer}
-          />
-        )
+        nextCursor === null ? null : <LoadingIndicator label="Loading older draws" />
       }
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
     />
@@ -51,5 +45,4 @@ export function DrawList({ state, bottomInset, onEndReached }: DrawListProps): R
 
 const useStyles = createStylesHook(({ spacing }) => ({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  footer: { paddingVertical: spacing.lg },
 }));

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button, EmptyState } from '../../components';
-import { useTheme } from '../../theme';
 import { DrawList } from './DrawList';
 import type { HistoryFeed, HistoryFeedState } from './historyFeed';
+import { LoadingIndicator } from './LoadingIndicator';
 
 interface HistoryContentProps {
   state: HistoryFeedState;
@@ -21,12 +20,9 @@ export function HistoryContent({
   onSpin,
 }: HistoryContentProps): ReactNode {
   const { status, filter, filters, draws, unreadablePageCount, historyRevision } = state;
-  const { colors } = useTheme();
 
   if (status === 'loading') {
-    return (
-      <ActivityIndicator aria-label="Loading history" color={colors.accent} style={styles.fill} />
-    );
+    return <LoadingIndicator label="Loading history" />;
   }
   if (status === 'failed' || (draws.length === 0 && unreadablePageCount > 0)) {
     return (
@@ -67,5 +63,3 @@ export function HistoryContent({
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

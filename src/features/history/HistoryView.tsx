@@ -63,7 +63,7 @@ export function HistoryView({
             </Surface>
           </View>
         )}
-        <View style={styles.main}>
+        <View style={[styles.main, draws.length === 0 && { marginBottom: bottomInset }]}>
           {hasControls && !isWide && (
             <View style={[styles.actions, styles.toolbar]}>
               <FilterButton {...filterProps} />
