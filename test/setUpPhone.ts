@@ -13,5 +13,6 @@ setUpTests();
 configureGlobal({ seed: 20270111 });
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  // Worklets run as microtasks, and the fake clock fails when a faked microtask clears a due timer.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 });

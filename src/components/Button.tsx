@@ -94,7 +94,7 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
   quiet: { paddingHorizontal: spacing.md },
   danger: { backgroundColor: colors.dangerSoft, borderWidth: 1, borderColor: colors.danger },
   inactive: {
-    opacity: 1,
+    opacity: 0.7,
     backgroundColor: colors.surfaceRaised,
     borderWidth: 1,
     borderColor: colors.border,

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { applyAlpha, createStylesHook, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useWindowLayout } from './useWindowLayout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,13 +18,16 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { isShort, isLandscape } = useWindowLayout();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.outerRing}>
-        <View style={styles.innerRing}>
-          <Icon name={icon} size={36} color={colors.accent} />
+      {!(isShort && isLandscape) && (
+        <View style={styles.outerRing}>
+          <View style={styles.innerRing}>
+            <Icon name={icon} size={36} color={colors.accent} />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="title" centered>
         {title}
       </Text>

@@ -29,7 +29,7 @@ interface ScreenProps {
   /** False when a tab bar or a scroll view's own padding clears the home bar. */
   insetsBottom?: boolean;
   hidesSystemBars?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The root of a screen: themed background, system bars and safe area. */

@@ -16,6 +16,7 @@ export { PortalHost } from './overlay/Portal';
 export { ToastProvider, useToast } from './overlay/ToastProvider';
 export { Pill } from './Pill';
 export { Screen } from './Screen';
+export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Surface } from './Surface';

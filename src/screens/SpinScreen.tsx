@@ -1,5 +1,7 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { Screen } from '../components';
 import {
   CastHelpSheet,
   CastRemote,
@@ -14,6 +16,8 @@ export function SpinScreen({ navigation, route }: StackProps<'Spin'>): ReactNode
   const { wheelId } = route.params;
   const Content = useExternalDisplay() ? CastRemote : SpinStage;
   const [isCastHelpOpen, setIsCastHelpOpen] = useState(false);
+  // A wheel under Presenter would double the cost of every frame.
+  const isUnderPresenter = useNavigationState(({ routes }) => routes.at(-1)?.name === 'Presenter');
   useActiveWheel(wheelId);
   useDisplayDisconnect(() => {
     if (navigation.isFocused()) navigation.navigate('Presenter', { wheelId });
@@ -26,17 +30,21 @@ export function SpinScreen({ navigation, route }: StackProps<'Spin'>): ReactNode
 
   return (
     <WheelScope wheelId={wheelId}>
-      {(wheel) => (
-        <>
-          <Content
-            wheel={wheel}
-            onBack={navigation.goBack}
-            onOpen={openScreen}
-            onShowCastHelp={() => setIsCastHelpOpen(true)}
-          />
-          <CastHelpSheet visible={isCastHelpOpen} onClose={() => setIsCastHelpOpen(false)} />
-        </>
-      )}
+      {(wheel) =>
+        isUnderPresenter ? (
+          <Screen />
+        ) : (
+          <>
+            <Content
+              wheel={wheel}
+              onBack={navigation.goBack}
+              onOpen={openScreen}
+              onShowCastHelp={() => setIsCastHelpOpen(true)}
+            />
+            <CastHelpSheet visible={isCastHelpOpen} onClose={() => setIsCastHelpOpen(false)} />
+          </>
+        )
+      }
     </WheelScope>
   );
 }

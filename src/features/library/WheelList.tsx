@@ -2,17 +2,18 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Text, useWindowLayout } from '../../components';
+import { Text, useWindowLayout, SearchField } from '../../components';
+import { filterByName } from '../../domain/search';
 import { useDataState } from '../../data';
 import type { Wheel } from '../../domain/wheel';
 import { createStylesHook } from '../../theme';
 import { StorageBanner } from '../errors';
 import { splitIntoRows, useColumnCount } from './grid';
-import { SearchField } from './SearchField';
+
 import { useCurrentTime } from './useCurrentTime';
 import { useWheelMenu } from './useWheelMenu';
 import { WheelCard } from './WheelCard';
-import { filterWheels, sortByLastUse } from './wheelSearch';
+import { sortByLastUse } from './wheelOrder';
 import { formatLastSpin } from './wheelSummary';
 
 const SEARCH_MIN_WHEEL_COUNT = 8;
@@ -36,7 +37,7 @@ export function WheelList({ onOpen }: { onOpen(wheelId: string): void }): ReactN
   const wheels = useMemo(() => sortByLastUse(Object.values(wheelsById)), [wheelsById]);
   // FlatList's own numColumns cannot change without a remount, which would reset the search field.
   const rows = useMemo(
-    () => splitIntoRows(filterWheels(wheels, query), columnCount),
+    () => splitIntoRows(filterByName(wheels, query), columnCount),
     [wheels, query, columnCount],
   );
 
@@ -80,7 +81,7 @@ export function WheelList({ onOpen }: { onOpen(wheelId: string): void }): ReactN
         <View style={styles.header}>
           <StorageBanner />
           {(wheels.length >= SEARCH_MIN_WHEEL_COUNT || query !== '') && (
-            <SearchField query={query} onChange={setQuery} />
+            <SearchField label="Search wheels" query={query} onChange={setQuery} />
           )}
         </View>
       }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,10 +9,12 @@ function logRefusal(error: unknown): void {
   console.warn('Orientation request was refused', error);
 }
 
-/** Requests landscape while the caller is mounted. */
+/** Requests landscape while the caller's screen is focused. */
 export function useLandscapeLock(): void {
   const { orientation } = useServices();
+  const isFocused = useIsFocused();
   useEffect(() => {
+    if (!isFocused) return;
     const lockLandscape = (): void => void orientation.lockLandscape().catch(logRefusal);
     // iOS applies the request to the active scene, so it is made only while there is one.
     if (AppState.currentState !== 'background') lockLandscape();
@@ -22,5 +25,5 @@ export function useLandscapeLock(): void {
       subscription.remove();
       orientation.unlock().catch(logRefusal);
     };
-  }, [orientation]);
+  }, [orientation, isFocused]);
 }

@@ -11,7 +11,7 @@ export { usePoolActions } from './pool/usePoolActions';
 export { SpinProvider } from './SpinProvider';
 export { computeSpinLayout } from './spinLayout';
 export { SpinStage, type SpinStageProps } from './SpinStage';
-export { useActiveWheel } from './useActiveWheel';
+export { useActiveWheel, useActiveWheelOnFocus } from './useActiveWheel';
 export { useSpinView } from './useSpinView';
 export { useTestSpin, type TestSpin } from './useTestSpin';
 export { useWheelCommands, type WheelCommands, type WheelDestination } from './useWheelCommands';

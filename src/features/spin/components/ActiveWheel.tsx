@@ -45,7 +45,11 @@ export function FlickableWheel(props: ActiveWheelProps): ReactNode {
   });
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={{ width: props.size, height: props.size }}>
+      <View
+        testID="wheel-gesture-area"
+        collapsable={false}
+        style={{ width: props.size, height: props.size }}
+      >
         <ActiveWheel {...props} />
       </View>
     </GestureDetector>

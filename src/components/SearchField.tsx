@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, TextField } from '../../components';
-import { createStylesHook } from '../../theme';
+import { createStylesHook } from '../theme';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
 
 interface SearchFieldProps {
+  label: string;
   query: string;
   onChange(query: string): void;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, query, onChange }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <TextField
-        label="Search wheels"
-        placeholder="Search wheels"
+        label={label}
+        placeholder={label}
         showsLabel={false}
         icon="magnify"
         value={query}
