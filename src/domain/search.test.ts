@@ -1,7 +1,9 @@
 import { createWheel } from '../../test/factories';
-import { filterByName } from './search';
+import { filterByQuery } from './search';
 
-describe('filterByName', () => {
+const filterByName = (wheels, query) => filterByQuery(wheels, query, ({ name }) => name);
+
+describe('filterByQuery', () => {
   it.each([
     ['Café raffle', 'CAFE'],
     ['Cafe raffle', 'café'],

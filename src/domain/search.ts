@@ -27,15 +27,16 @@ function normalizeText(text: string): string {
     .replace(REPLACEABLE_CHARACTERS, (character) => EQUIVALENTS[character] ?? character);
 }
 
-/** Returns the items whose name contains every word of `query`, ignoring case and accents. */
-export function filterByName<Item extends { name: string }>(
+/** Returns the items whose text contains every word of `query`, ignoring case and accents. */
+export function filterByQuery<Item>(
   items: readonly Item[],
   query: string,
+  getText: (item: Item) => string,
 ): readonly Item[] {
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
-  return items.filter(({ name }) => {
-    const normalizedName = normalizeText(name);
-    return words.every((word) => normalizedName.includes(word));
+  return items.filter((item) => {
+    const text = normalizeText(getText(item));
+    return words.every((word) => text.includes(word));
   });
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Icon, Text, TextField, Touchable } from '../../components';
+import { Icon, SearchField, Text, Touchable } from '../../components';
 import { createStylesHook, useTheme } from '../../theme';
 import { FilterSummary } from './FilterSummary';
 import { describeFilter, searchFilters, type HistoryFilter } from './historyFilters';
@@ -28,19 +28,9 @@ export function FilterList({ filters, selectedFilter, onSelect }: FilterListProp
   return (
     <View style={styles.container}>
       {isSearchable && (
-        <TextField
-          label="Search wheels"
-          placeholder="Search wheels"
-          showsLabel={false}
-          icon="magnify"
-          autoCapitalize="none"
-          autoCorrect={false}
-          disableFullscreenUI
-          returnKeyType="search"
-          value={query}
-          onChangeText={setQuery}
-          containerStyle={styles.search}
-        />
+        <View style={styles.search}>
+          <SearchField label="Search wheels" query={query} onChange={setQuery} />
+        </View>
       )}
       {matches.length === 0 ? (
         <Text tone="muted" centered aria-live="polite" style={styles.noMatch}>

@@ -1,5 +1,6 @@
 import type { HistoryWheel } from '../../data';
 import { computeSum } from '../../domain/odds';
+import { filterByQuery } from '../../domain/search';
 import { formatCount } from '../../domain/text';
 import type { Wheel } from '../../domain/wheel';
 
@@ -82,20 +83,10 @@ export function describeFilter({ wheelId, wheel, drawCount, formerName }: Histor
   return formerName ? `${count} · Was “${formerName}”` : count;
 }
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
-}
-
-/** Matches the label and the former name, ignoring case, accents and extra spaces. */
-export function searchFilters(filters: readonly HistoryFilter[], query: string): HistoryFilter[] {
-  const normalizedQuery = normalizeSearchText(query);
-  return filters.filter(({ label, formerName = '' }) =>
-    [label, formerName].some((name) => normalizeSearchText(name).includes(normalizedQuery)),
-  );
+/** Matches the label and the former name. */
+export function searchFilters(
+  filters: readonly HistoryFilter[],
+  query: string,
+): readonly HistoryFilter[] {
+  return filterByQuery(filters, query, ({ label, formerName = '' }) => `${label} ${formerName}`);
 }

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNo
 import { FlatList, View } from 'react-native';
 
 import { Text, useWindowLayout, SearchField } from '../../components';
-import { filterByName } from '../../domain/search';
+import { filterByQuery } from '../../domain/search';
 import { useDataState } from '../../data';
 import type { Wheel } from '../../domain/wheel';
 import { createStylesHook } from '../../theme';
@@ -37,7 +37,11 @@ export function WheelList({ onOpen }: { onOpen(wheelId: string): void }): ReactN
   const wheels = useMemo(() => sortByLastUse(Object.values(wheelsById)), [wheelsById]);
   // FlatList's own numColumns cannot change without a remount, which would reset the search field.
   const rows = useMemo(
-    () => splitIntoRows(filterByName(wheels, query), columnCount),
+    () =>
+      splitIntoRows(
+        filterByQuery(wheels, query, ({ name }) => name),
+        columnCount,
+      ),
     [wheels, query, columnCount],
   );
 

@@ -1,8 +1,8 @@
 import { base64 } from '@scure/base';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../../components';
-import { useShareAnchor } from '../../../components/useShareAnchor';
+import { Button, useShareAnchor } from '../../../components';
+
 import { useServices } from '../../../services/Services';
 import { useRunAction } from '../../errors';
 import { useExclusiveTask } from '../useExclusiveTask';
