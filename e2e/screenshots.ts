@@ -9,6 +9,7 @@ import { startPreview, type DeviceName } from './support/preview';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../screenshots');
 const DEFAULT_DEVICES: DeviceName[] = ['small', 'phone', 'landscape', 'tablet', 'tabletLandscape'];
+const WORKER_COUNT = 3;
 const DEFAULT_THEMES = [0, 5];
 
 async function captureScreenshots(): Promise<void> {
@@ -32,17 +33,25 @@ async function captureScreenshots(): Promise<void> {
     )
     .filter(({ theme }) => getTheme(theme).name.match(values.theme));
 
-  const preview = await startPreview();
-  try {
-    for (const { scene, device, theme } of captures) {
-      const fileName = `${scene.name}.${device}.${getTheme(theme).name}.png`;
-      const page = await openScene(preview, scene, { device, theme, scale: Number(values.scale) });
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
-      console.log(fileName, ...(await preview.closePages()));
+  async function runWorker(): Promise<void> {
+    const preview = await startPreview();
+    try {
+      for (let capture = captures.shift(); capture; capture = captures.shift()) {
+        const { scene, device, theme } = capture;
+        const fileName = `${scene.name}.${device}.${getTheme(theme).name}.png`;
+        const page = await openScene(preview, scene, {
+          device,
+          theme,
+          scale: Number(values.scale),
+        });
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+        console.log(fileName, ...(await preview.closePages()));
+      }
+    } finally {
+      await preview.stop();
     }
-  } finally {
-    await preview.stop();
   }
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
 }
 
 void captureScreenshots();

@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
     height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    direction: 'ltr',
   },
   layer: { ...StyleSheet.absoluteFill },
   window: { position: 'absolute', right: 0, width: SIZE / 2, height: SIZE, overflow: 'hidden' },

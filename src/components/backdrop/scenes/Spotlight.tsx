@@ -8,11 +8,11 @@ import {
   getPolarPoint,
   type Point,
 } from '../paths';
-import { createAreaPath, scatterShapes, SoftLight, VerticalFade } from './shared';
+import { scatterShapes, SoftLight, VerticalFade } from './shared';
 import type { SceneProps } from './types';
 
 /** Nested cones of these relative widths give a beam its soft edge. */
-const BEAM_WIDTHS = [1, 0.95, 0.89, 0.82, 0.72, 0.58];
+const BEAM_WIDTHS = [1, 0.88, 0.66];
 const BEAM_COLOR = '#A48CFF';
 
 /** On the wheel's diagonals, where no text is: beside a title, a sparkle looks like an icon. */
@@ -36,17 +36,19 @@ function createBeam(source: Point, target: Point, halfWidth: number): string {
 
 /** Crossing stage beams, with gold dust in the air. */
 export function Spotlight(scene: SceneProps): ReactNode {
-  const { height, focus, reach, colors, palette } = scene;
+  const { width, height, focus, reach, colors, palette } = scene;
   const sources = [-1, 1].map((side) => ({ x: focus.x + side * 200, y: -40 }));
+  const floorY = height * 0.68;
+  const floorPath = `M0 ${floorY}H${width}V${height}H0Z`;
   return (
     <>
       <SoftLight center={focus} radius={reach} color={colors.backgroundGlow} />
       <VerticalFade
-        d={createAreaPath(scene)}
+        d={floorPath}
         color={palette[0] ?? colors.accent}
         opacity={0.16}
         fromY={height}
-        toY={height * 0.68}
+        toY={floorY}
       />
       {sources.flatMap((source) =>
         BEAM_WIDTHS.map((beamWidth) => (
@@ -54,7 +56,7 @@ export function Spotlight(scene: SceneProps): ReactNode {
             key={`${source.x}:${beamWidth}`}
             d={createBeam(source, focus, 250 * beamWidth)}
             color={BEAM_COLOR}
-            opacity={0.04}
+            opacity={0.075}
             fromY={source.y}
             toY={focus.y * 1.9}
           />

@@ -62,5 +62,5 @@ export function Readout({ children, ...strip }: ReadoutProps): ReactNode {
 const styles = StyleSheet.create({
   rest: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   window: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
-  row: { justifyContent: 'center', overflow: 'hidden' },
+  row: { justifyContent: 'center' },
 });

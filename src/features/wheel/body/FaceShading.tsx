@@ -13,6 +13,7 @@ export function FaceShading({ spec }: { spec: StyleSpec }): ReactNode {
   const { faceRadius, hubRadius } = spec;
   const shadow = scheme === 'dark' ? BLACK : metal.shadow;
   const facePath = createCirclePath(faceRadius + 0.5);
+  const rimShadowWidth = faceRadius * 0.16;
   const hubShadowCenter = { x: 0.8, y: 2.2 };
   return (
     <>
@@ -28,7 +29,8 @@ export function FaceShading({ spec }: { spec: StyleSpec }): ReactNode {
         ])}
       />
       <GradientPath
-        d={facePath}
+        d={createCirclePath(faceRadius + 0.5 - rimShadowWidth / 2)}
+        strokeWidth={rimShadowWidth}
         gradient={{
           center: { ...ORIGIN, y: 1.2 },
           radius: faceRadius + 1.5,

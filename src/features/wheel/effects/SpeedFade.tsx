@@ -43,10 +43,10 @@ const BlurDisc = memo(function BlurDisc({ wedges, faceRadius, scale }: BlurDiscP
         }}
       />
       {palette.map((streakColor, colorIndex) => {
-        const streaks = [0, 1, 2, 3].map((index) => {
+        const streaks = [0, 1].map((index) => {
           const startAngle = 360 * getNoise(index, colorIndex);
           const streakRadius =
-            radius * (0.24 + (0.72 * (index * palette.length + colorIndex)) / (4 * palette.length));
+            radius * (0.24 + (0.72 * (index * palette.length + colorIndex)) / (2 * palette.length));
           return createArcPath(
             streakRadius,
             startAngle,

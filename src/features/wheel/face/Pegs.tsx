@@ -5,7 +5,7 @@ import { createCirclePath, getPolarPoint } from '../../../components/backdrop';
 import { BLACK, INK, PAPER, useFinish, WHITE } from '../finishes';
 import type { StyleSpec } from '../styleSpecs';
 import type { Wedge } from './faceColors';
-import { getPegRadius } from './faceGeometry';
+import { getPegRadius, isDense } from './faceGeometry';
 
 const PEG_INSET = 3.6;
 
@@ -24,6 +24,9 @@ export function Pegs({ wedges, spec }: PegsProps): ReactNode {
   const createDiscs = (ratio: number): string =>
     pegs.map(({ center, radius }) => createCirclePath(radius * ratio, center)).join('');
 
+  if (isDense(wedges.length)) {
+    return <Path d={createDiscs(1)} fill={spec.isPainted ? INK : metal.light} />;
+  }
   if (spec.isPainted) {
     return (
       <>

@@ -6,7 +6,7 @@ import type { StyleSpec } from '../styleSpecs';
 import { layerStyles, SvgLayer } from '../SvgLayer';
 import { useWedges } from './useWedges';
 import type { Wedge } from './faceColors';
-import { getArc, getLabelRadii, getMiddleAngle } from './faceGeometry';
+import { getArc, getLabelRadii, getMiddleAngle, isDense } from './faceGeometry';
 import { PaperWear } from './PaperWear';
 import { Pegs } from './Pegs';
 import { SegmentLabel } from './SegmentLabel';
@@ -26,7 +26,7 @@ const FaceDrawing = memo(function FaceDrawing({
   return (
     <SvgLayer scale={scale} extent={spec.faceRadius + RIM_UNDERLAP}>
       <Wedges wedges={wedges} spec={spec} />
-      {spec.isPainted && <PaperWear radius={spec.faceRadius} />}
+      {spec.isPainted && !isDense(wedges.length) && <PaperWear radius={spec.faceRadius} />}
       {wedges.length > 1 && <Pegs wedges={wedges} spec={spec} />}
     </SvgLayer>
   );

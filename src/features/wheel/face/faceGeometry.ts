@@ -18,9 +18,14 @@ export function getMiddleAngle({ startAngle, endAngle }: AngleRange): number {
   return (startAngle + endAngle) / 2;
 }
 
+/** Fine detail is lost among this many segments, so a dense face omits it. */
+export function isDense(segmentCount: number): boolean {
+  return segmentCount > DENSE_SEGMENT_COUNT;
+}
+
 /** Returns the radius within which a dense wheel's colors fade toward the hub, or 0. */
 export function getCenterFadeRadius(segmentCount: number, { faceRadius }: StyleSpec): number {
-  return segmentCount > DENSE_SEGMENT_COUNT ? faceRadius * (0.34 + segmentCount * 0.004) : 0;
+  return isDense(segmentCount) ? faceRadius * (0.34 + segmentCount * 0.004) : 0;
 }
 
 /** Returns the ring that is clear of the hub, the center fade and the pointer. */
