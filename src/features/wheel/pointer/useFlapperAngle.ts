@@ -13,6 +13,8 @@ import { computePegContact } from './pegContact';
 
 const MAX_DEFLECTION_ANGLE = 24;
 const RECOIL_SPRING = { mass: 1, stiffness: 1100, damping: 24, energyThreshold: 1e-4 };
+/** Deflected further than this, the flapper is clear of the pegs, so a fast wheel makes it flutter. */
+const PEG_CLEARANCE = 0.5;
 /** After a step this large, in degrees, a dropped frame can make the next step look reversed. */
 const ALIASING_STEP = 30;
 
@@ -38,9 +40,9 @@ export function useFlapperAngle(
       if (previousStep.get() < ALIASING_STEP) direction.set(Math.sign(step));
       previousStep.set(Math.abs(step));
       contact.set(computePegContact(endAngles, current, direction.get()));
+      if (recoil.get() > PEG_CLEARANCE) return;
       if (findSegmentIndex(endAngles, current) !== findSegmentIndex(endAngles, previous)) {
-        // When a peg passes on every frame, the varying start keeps the flapper fluttering.
-        recoil.set(0.75 + 0.25 * Math.abs(Math.sin(current)));
+        recoil.set(1);
         recoil.set(withSpring(0, RECOIL_SPRING));
       }
     },
