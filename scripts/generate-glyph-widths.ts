@@ -1,5 +1,5 @@
 // Measures the label fonts for src/features/wheel/face/measureText.ts. Run it after a font changes:
-// npx tsx scripts/generateWheelGlyphWidths.ts
+// npx tsx scripts/generate-glyph-widths.ts
 
 import { readFile, writeFile } from 'node:fs/promises';
 import { format, resolveConfig } from 'prettier';

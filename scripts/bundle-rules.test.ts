@@ -1,4 +1,4 @@
-import { findBundleViolations } from './bundleRules';
+import { findBundleViolations } from './bundle-rules';
 
 const FONT_DIRECTORY =
   '/node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts';
