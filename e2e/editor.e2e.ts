@@ -1,6 +1,7 @@
 import { createLockFields, createNames, createWheel } from '../test/factories';
 import { readStoredWheels } from '../test/storedData';
 import { openEditor, openPasteList, selectTab } from './editorActions';
+import { enterPin } from './lockActions';
 import { openWheel, pressButton, readStorage } from './support/actions';
 import { registerPreview } from './support/registerPreview';
 
@@ -25,10 +26,6 @@ async function readPercentages(page) {
     .getByText(/^[\d.]+%$/)
     .filter({ visible: true })
     .allInnerTexts();
-}
-
-async function enterPin(page, pin) {
-  for (const digit of pin) await pressButton(page, digit);
 }
 
 /** True if the field has the focus and nothing covers its center. */

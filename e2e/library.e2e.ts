@@ -1,5 +1,6 @@
 import { createNames, createWheel } from '../test/factories';
 import { readStoredWheels } from '../test/storedData';
+import { restartApp } from './lockActions';
 import { openWheel, pressButton, readStorage } from './support/actions';
 import { registerPreview } from './support/registerPreview';
 
@@ -55,7 +56,7 @@ describe('templates', () => {
     await pressButton(page, '1–100');
     await page.getByRole('button', { name: 'Save', exact: true }).waitFor();
 
-    await page.goto(new URL(page.url()).origin);
+    await restartApp(page);
 
     expect(await getCards(page).getAttribute('aria-label')).toBe(
       '1–100, 100 options, not spun yet',

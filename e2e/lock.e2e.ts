@@ -1,18 +1,11 @@
 import { createLockFields, createWheel } from '../test/factories';
 import { readStoredWheels } from '../test/storedData';
+import { enterPin, restartApp } from './lockActions';
 import { openWheel, pressButton, readStorage, spinWheel } from './support/actions';
 import { DEVICES } from './support/preview';
 import { registerPreview } from './support/registerPreview';
 
 const { openApp } = registerPreview();
-
-async function enterDigits(page, digits) {
-  for (const digit of digits) await pressButton(page, digit);
-}
-
-async function restartApp(page) {
-  await page.goto(new URL(page.url()).origin);
-}
 
 async function openKeypad(options = {}) {
   const page = await openApp({ wheels: [createWheel(createLockFields())], ...options });
@@ -30,13 +23,13 @@ describe('the lock', () => {
     const page = await openApp({ wheels: [createWheel()] });
     await openWheel(page);
     await pressButton(page, 'Lock');
-    await enterDigits(page, '24682468');
+    await enterPin(page, '24682468');
     await page.getByText('Wheel locked').waitFor();
     await restartApp(page);
     await openWheel(page);
 
     await pressButton(page, 'Unlock');
-    await enterDigits(page, '2468');
+    await enterPin(page, '2468');
 
     await page.getByText('Wheel unlocked').waitFor();
     expect(await readIsLocked(page)).toBe(false);
@@ -51,7 +44,7 @@ describe('the lock', () => {
 
   it('keeps the delay of five wrong PINs across a restart', async () => {
     const page = await openKeypad();
-    await enterDigits(page, '0000'.repeat(5));
+    await enterPin(page, '0000'.repeat(5));
     await page.getByText('Too many wrong PINs').waitFor();
 
     await restartApp(page);

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { createLockFields, createWheel } from '../../test/factories';
+import { enterPin } from '../lockActions';
 import { openWheel, pressButton } from '../support/actions';
 import type { AppOptions, DeviceName } from '../support/preview';
 import type { Scene } from './scene';
@@ -15,7 +16,7 @@ function createWheelOptions(theme: number, overrides: object): AppOptions {
 async function pressLockButton(page: Page, label: 'Lock' | 'Unlock', digits = ''): Promise<void> {
   await openWheel(page, WHEEL_NAME);
   await pressButton(page, label);
-  for (const digit of digits) await pressButton(page, digit);
+  await enterPin(page, digits);
 }
 
 export const scenes: Scene[] = [

@@ -77,6 +77,14 @@ describe('replaceOptions', () => {
     expect(option.id).toBe('option-1');
   });
 
+  it('matches a name typed with a curly apostrophe to one pasted with a straight one', () => {
+    const current = createOptions(['Ana', 'Sean O’Brien']);
+
+    const [option] = replaceOptions(current, [{ name: "Sean O'Brien" }], context);
+
+    expect(option.id).toBe('option-1');
+  });
+
   it('gives the wins of a name to only one of its repeats', () => {
     const current = createOptions([{ name: 'Ana', winCount: 1 }, 'Ben']);
 

@@ -12,9 +12,12 @@ export interface OptionContext {
   createId(): string;
 }
 
-/** Names that differ only in case, spacing or Unicode composition have the same key. */
+/**
+ * Names that differ only in case, spacing, Unicode composition or the form of an apostrophe have
+ * the same key. The iOS keyboard types ’ where a spreadsheet has '.
+ */
 function getNameKey(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, ' ').trim().toLowerCase();
+  return name.normalize('NFC').replace(/[‘’ʼ]/g, "'").replace(/\s+/g, ' ').trim().toLowerCase();
 }
 
 export function findDuplicateIds(

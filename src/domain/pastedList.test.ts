@@ -55,6 +55,10 @@ describe('buildPastedEntries', () => {
     expect(header).toMatchObject({ isLikelyHeader: true, isIncluded: true });
   });
 
+  it.each(['Name\nAna', 'First name\tLast name\nAna\tLee'])('marks the heading of %j', (text) => {
+    expect(buildEntries(text).map(({ isLikelyHeader }) => isLikelyHeader)).toEqual([true, false]);
+  });
+
   it('marks a title above the header', () => {
     const entries = buildEntries('Expo stock\nPrize\tStock\nMug\t2');
 

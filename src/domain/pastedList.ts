@@ -8,6 +8,7 @@ export const MAX_PASTE_LENGTH = 30_000;
 const MAX_ROW_COUNT = 200;
 const MAX_COLUMN_COUNT = 12;
 const MAX_LINE_LENGTH = 5000;
+const NAME_HEADING = /^((first|last|full|given|family|student) )?(sur)?names?:?$/i;
 
 export type ColumnRole = 'name' | 'ignore' | 'weight' | 'maxWins';
 
@@ -137,14 +138,17 @@ function getFieldsError(fields: OptionFields): string | undefined {
 }
 
 /**
- * The first row with several cells is a header if it has text in a column of numbers. The rows
- * above it are titles, and are counted too.
+ * The first row with several cells, or else the first row, is a header if it has a heading such as
+ * "Name" or text in a column of numbers. The rows above it are titles, and are counted too.
  */
 function countHeaderRows({ rows, columns }: PastedList): number {
-  const rowIndex = rows.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  const rowIndex = Math.max(
+    0,
+    rows.findIndex(({ cells }) => cells.filter(Boolean).length > 1),
+  );
   const isHeader = columns.some((column) => {
-    const cell = rows[rowIndex]?.cells[column.index];
-    return column.isNumeric && cell && !isNumeric(cell);
+    const cell = rows[rowIndex]?.cells[column.index] ?? '';
+    return NAME_HEADING.test(cell) || (column.isNumeric && cell !== '' && !isNumeric(cell));
   });
   return isHeader ? rowIndex + 1 : 0;
 }

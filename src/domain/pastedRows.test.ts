@@ -25,6 +25,15 @@ describe('parsePastedRows', () => {
     ['bullets without a space', '-Ana\n-Ben\n-Cy Lee'],
     ['nested bullets', '• Ana\n\t◦ Ben\n    - Cy Lee'],
     ["Word's bullets", '\uF0B7\tAna\n\uF0B7\tBen\n\uF0B7\tCy Lee'],
+    ["Word's nested bullets", 'o\tAna\no\tBen\no\tCy Lee'],
+    ['empty bullets', '• Ana\n•\n- Ben\n- \n• Cy Lee\n• '],
+    ['empty checkboxes', '- [ ] Ana\n- [x] Ben\n☐ Cy Lee\n- [ ] \n☐'],
+    ['empty numbered items', '1. Ana\n2. Ben\n3. Cy Lee\n4.\n5. \n6.\n7.'],
+    ['direction marks', '\u200EAna\u200F\n\u2068Ben\u2069\nCy Lee'],
+    ["a note's attachment", '\uFFFC\nAna\nBen\nCy Lee'],
+    ['numbering with attached dashes', '1- Ana\n2- Ben\n3- Cy Lee'],
+    ['Chinese numbering', '1、Ana\n2．Ben\n3）Cy Lee'],
+    ['a final conjunction', 'Ana, Ben, and Cy Lee'],
     ['checkboxes', '- [ ] Ana\n[x] Ben\n☑️ Cy Lee'],
     ['numbering', '1. Ana\n2) Ben\n(3)Cy Lee'],
     ['numbering with dashes', '1 - Ana\n2 - Ben\n3 - Cy Lee'],
@@ -86,6 +95,16 @@ describe('parsePastedRows', () => {
 
   it.each(['\t', ',', ';'])('splits columns at %j when one holds numbers', (delimiter) => {
     expect(parseLines(`Mug${delimiter}2\nPen${delimiter}3`)).toEqual(['Mug | 2', 'Pen | 3']);
+  });
+
+  it.each([',', ';'])('splits columns at %j when one holds mail addresses', (delimiter) => {
+    const text = `Ana${delimiter}a@example.org\nBen${delimiter}b@example.org`;
+
+    expect(parseLines(text)).toEqual(['Ana | a@example.org', 'Ben | b@example.org']);
+  });
+
+  it('keeps a conjunction inside the last name of a line', () => {
+    expect(parseLines('Pizza, Fish and chips')).toEqual(['Pizza', 'Fish and chips']);
   });
 
   it('numbers rows by their line in the text', () => {

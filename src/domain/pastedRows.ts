@@ -10,18 +10,24 @@ export interface PastedRow {
 }
 
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-/** The byte order mark, zero-width space, soft hyphen, word joiner and direction embeddings. */
-const INVISIBLE_CHARACTER = /[\uFEFF\u200B\u00AD\u2060\u202A-\u202E]/g;
+/**
+ * The byte order mark, zero-width space, soft hyphen, word joiner, direction marks, embeddings and
+ * isolates, and U+FFFC, which stands for an attachment in text copied from a note.
+ */
+const INVISIBLE_CHARACTER =
+  /[\uFEFF\u200B\u00AD\u2060\u200E\u200F\u202A-\u202E\u2066-\u2069\uFFFC]/g;
 /** Matching the character before the separators keeps the search linear. */
 const TRAILING_SEPARATORS = /(^|[^ ,;\n])[ ,;]+$/gm;
 const CODE_FENCE = /^```\w*$/gm;
 const BRACKETED_ADDRESS = /<[^\s<>@]+@[^\s<>@]+>/;
 const RECIPIENT_SEPARATOR = /(@[^\s,;<>"@]+>?) *[,;]/g;
 const RECIPIENT_HEADER = /^ *(to|cc|bcc|from):/i;
-/** A CSV line that starts with text and has a number in a later cell, but not "Paris, 1900". */
+/** The conjunction in "Ana, Ben, and Cy". */
+const FINAL_CONJUNCTION = /, (?:and|or|&) (?=[^,]+$)/;
+/** A CSV line of text, then a number or mail address in a later cell, but not "Paris, 1900". */
 const CSV_LINES = {
-  ';': /^[^;]+;(.*;)? ?"?\d[\d.,]*"?(;|$)/,
-  ',': /^("[^"]+"|[^,]*[^\d,]),(\S.*,)?"?\d[\d.]*"?(,|$)/,
+  ';': /^[^;]+;(.*;)? ?"?(\d[\d.,]*|[^\s;@]+@[^\s;@]+)"?(;|$)/,
+  ',': /^("[^"]+"|[^,]*[^\d,]),(\S.*,)?"?(\d[\d.]*|[^\s,@]+@[^\s,@]+)"?(,|$)/,
 };
 
 function cleanCell(cell: string): string {
@@ -63,10 +69,11 @@ function splitSingleLine(text: string): string[] {
   const delimiter = ['\t', ';'].find((candidate) => line.includes(candidate)) ?? comma;
   // A quote opens a cell only directly after the delimiter.
   const cellStart = new RegExp(`${delimiter} *"`, 'g');
-  return parseDelimitedText(line.replace(cellStart, `${delimiter}"`), delimiter).flat();
+  const list = delimiter.startsWith(',') ? line.replace(FINAL_CONJUNCTION, ', ') : line;
+  return parseDelimitedText(list.replace(cellStart, `${delimiter}"`), delimiter).flat();
 }
 
-/** Returns a tab, unless most lines are CSV with a numeric cell. */
+/** Returns a tab, unless most lines are CSV with a number or mail address. */
 function detectDelimiter(lines: readonly string[]): string {
   if (lines.some((line) => line.trim().includes('\t'))) return '\t';
   const csvFormat = Object.entries(CSV_LINES).find(([, pattern]) => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ActionSheetIOS, Platform } from 'react-native';
+import { ActionSheetIOS, Keyboard, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createLockFields, createNames, createWheel } from '../../test/factories';
@@ -121,6 +121,15 @@ describe('the wheel list', () => {
 
 describe('search', () => {
   const wheels = createWheels([...createNames(7), 'Café']);
+
+  it("closes its keyboard for a card's menu", async () => {
+    await renderApp({ wheels });
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressControl('More for Name 1');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
 
   it('is absent with 7 wheels', async () => {
     await renderApp({ wheels: wheels.slice(0, 7) });

@@ -2,14 +2,13 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Text, useWindowLayout, SearchField } from '../../components';
-import { filterByQuery } from '../../domain/search';
+import { SearchField, Text, useWindowLayout } from '../../components';
 import { useDataState } from '../../data';
+import { filterByQuery } from '../../domain/search';
 import type { Wheel } from '../../domain/wheel';
 import { createStylesHook } from '../../theme';
 import { StorageBanner } from '../errors';
 import { splitIntoRows, useColumnCount } from './grid';
-
 import { useCurrentTime } from './useCurrentTime';
 import { useWheelMenu } from './useWheelMenu';
 import { WheelCard } from './WheelCard';

@@ -1,6 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useCallback } from 'react';
-import { findNodeHandle, Platform, type View } from 'react-native';
+import { findNodeHandle, Keyboard, Platform, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, useConfirm, useToast } from '../../components';
@@ -58,7 +58,9 @@ export function useWheelMenu(onDuplicated: () => void): OpenWheelMenu {
   );
 
   return useCallback(
-    (wheel, anchor) =>
+    (wheel, anchor) => {
+      // On Android the sheet is a view in the app's window, which the search keyboard would cover.
+      Keyboard.dismiss();
       showActionSheetWithOptions(
         {
           title: wheel.name,
@@ -83,7 +85,8 @@ export function useWheelMenu(onDuplicated: () => void): OpenWheelMenu {
           if (index === MENU_INDEXES.duplicate) void duplicateWheel(wheel);
           if (index === MENU_INDEXES.delete) void deleteWheel(wheel);
         },
-      ),
+      );
+    },
     [
       showActionSheetWithOptions,
       scheme,

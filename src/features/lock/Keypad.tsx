@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, Icon, Text, Touchable, useWindowLayout } from '../../components';
 import { createStylesHook, FONT_FAMILIES } from '../../theme';
@@ -9,9 +9,6 @@ const DIGIT_ROWS = [
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
-
-/** Digits read left to right in every language. */
-export const LEFT_TO_RIGHT: ViewStyle = { direction: 'ltr' };
 
 interface KeypadProps {
   disabled: boolean;
@@ -41,7 +38,7 @@ export function Keypad({ disabled, onDigit, onDelete }: KeypadProps): ReactNode 
   }
 
   return (
-    <View role="group" aria-label="Keypad" style={[styles.keypad, LEFT_TO_RIGHT]}>
+    <View role="group" aria-label="Keypad" style={styles.keypad}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={rowStyle}>
           {digits.map(renderDigitKey)}

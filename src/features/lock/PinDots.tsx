@@ -9,7 +9,6 @@ import Animated, {
 
 import { PIN_LENGTH } from '../../domain/lock';
 import { createStylesHook } from '../../theme';
-import { LEFT_TO_RIGHT } from './Keypad';
 
 const SHAKE_OFFSETS = [-12, 10, -7, 4, 0];
 const SHAKE_STEP_MS = 60;
@@ -37,7 +36,7 @@ export function PinDots({ digitCount, rejectionCount }: PinDotsProps): ReactNode
       accessible
       role="img"
       aria-label={`${digitCount} of ${PIN_LENGTH} digits entered`}
-      style={[styles.dots, LEFT_TO_RIGHT, shakeStyle]}
+      style={[styles.dots, shakeStyle]}
     >
       {Array.from({ length: PIN_LENGTH }, (_, index) => (
         <View key={index} style={[styles.dot, index < digitCount && styles.filledDot]} />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Text, TextField } from '../../../components';
+import { Button, SearchField, Text } from '../../../components';
 import { createStylesHook, useTheme } from '../../../theme';
 import { ChoiceGrid } from './ChoiceGrid';
 import { PickerLayout } from './PickerLayout';
@@ -21,19 +21,10 @@ export function IconPicker({ icon, color, onSelect }: IconPickerProps): ReactNod
 
   const field = (
     <View style={styles.searchLine}>
-      <TextField
-        label="Search icons"
-        showsLabel={false}
-        placeholder="Search icons"
-        icon="magnify"
-        value={query}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        onChangeText={setQuery}
-        containerStyle={styles.searchField}
-      />
-      {icon !== null && <Button label="No icon" onPress={() => onSelect(null)} />}
+      <View style={styles.searchField}>
+        <SearchField label="Search icons" query={query} onChange={setQuery} />
+      </View>
+      {icon !== null && query === '' && <Button label="No icon" onPress={() => onSelect(null)} />}
     </View>
   );
   return (

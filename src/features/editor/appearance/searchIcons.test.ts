@@ -12,6 +12,7 @@ describe('searchIcons', () => {
   it.each([
     [' PIZZA ', ['pizza']],
     ['birthday', ['cake-variant']],
+    ['t–shirt', ['tshirt-crew']],
     ['dogs', ['dog']],
     ['up thumb', ['thumb-up']],
     ['(.*', []],

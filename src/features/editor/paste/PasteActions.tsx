@@ -31,7 +31,7 @@ function describeReplacement(
   const removedCount = options.length - keptCount;
   if (keptCount === 0) return `Replace removes the ${formatCount(removedCount, 'current option')}.`;
   if (removedCount === 0) return 'Replace keeps every option with its wins.';
-  return `Replace removes ${removedCount} and keeps ${keptCount} with wins.`;
+  return `Replace removes ${removedCount} and keeps ${keptCount} with ${keptCount === 1 ? 'its' : 'their'} wins.`;
 }
 
 export function PasteActions({

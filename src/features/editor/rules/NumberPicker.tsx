@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Section } from '../../../components';
 import { createStylesHook, FONT_FAMILIES, useTheme } from '../../../theme';
@@ -56,7 +56,8 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   column: { flex: 1 },
   frame: {
     overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
+    // The iOS drum insets each label by 20 pt a side, and truncates what does not fit.
+    paddingHorizontal: Platform.OS === 'ios' ? 0 : spacing.sm,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.border,
@@ -70,6 +71,6 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
     fontFamily: FONT_FAMILIES.semiBold,
     fontSize: 16,
   },
-  drum: { height: 132, color: colors.text, fontFamily: FONT_FAMILIES.semiBold, fontSize: 17 },
+  drum: { height: 132, color: colors.text, fontFamily: FONT_FAMILIES.semiBold, fontSize: 16 },
   dropdownItem: { backgroundColor: colors.surface, color: colors.text },
 }));

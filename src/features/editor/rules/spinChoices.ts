@@ -1,5 +1,4 @@
 import { LIMITS, type Range } from '../../../domain/limits';
-import { formatCount } from '../../../domain/text';
 
 const SPEED_NAMES = ['Gentle', 'Easy', 'Normal', 'Fast', 'Wild'];
 
@@ -19,6 +18,7 @@ export function formatSpeed(speed: number): string {
   return `${speed} · ${SPEED_NAMES[speed - LIMITS.speed.min]}`;
 }
 
+/** Abbreviated to fit a picker of half a small phone's width. */
 export function formatDuration(durationSec: number): string {
-  return formatCount(durationSec, 'second');
+  return `${durationSec.toLocaleString()} sec`;
 }
