@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ChoiceCard, Section } from '../../components';
+import { ChoiceCard, COMPACT_FONT_SCALE, Section } from '../../components';
 import { computeSegments } from '../../domain/segments';
 import { WHEEL_STYLES } from '../../domain/wheelContent';
 import { convertDraftTheme } from '../../domain/wheelDraft';
@@ -11,12 +11,17 @@ import { ThemePicker, WheelTile } from '../themePicker';
 import { WHEEL_STYLE_NAMES } from '../wheel';
 import type { EditorStore } from './editorStore';
 
+/** The window width that fits the four style names side by side at the default text size. */
+const MIN_ONE_ROW_WIDTH = 290;
+
 interface LookTabProps {
   store: EditorStore;
   isReadOnly: boolean;
 }
 
 export function LookTab({ store, isReadOnly }: LookTabProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width >= MIN_ONE_ROW_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
   const preview = useStore(store, (state) => state.preview);
   const segments = useMemo(() => computeSegments(preview), [preview]);
 
@@ -37,7 +42,7 @@ export function LookTab({ store, isReadOnly }: LookTabProps): ReactNode {
               isSelected={style === preview.style}
               disabled={isReadOnly}
               onPress={() => store.updateDraft({ style })}
-              style={styles.card}
+              style={fitsOneRow ? styles.quarterCard : styles.halfCard}
             >
               <WheelTile themeIndex={preview.theme} wheelStyle={style} segments={segments} />
             </ChoiceCard>
@@ -59,6 +64,7 @@ export function LookTab({ store, isReadOnly }: LookTabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  card: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  quarterCard: { flex: 1 },
+  halfCard: { width: '50%' },
 });

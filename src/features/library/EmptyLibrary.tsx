@@ -1,7 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Backdrop, Chip, Text, useElementSize, useWindowLayout } from '../../components';
+import {
+  Backdrop,
+  Chip,
+  COMPACT_FONT_SCALE,
+  Text,
+  useElementSize,
+  useWindowLayout,
+} from '../../components';
 import { TEMPLATES, type TemplateSource } from '../../domain/templates';
 import { createStylesHook, useTheme } from '../../theme';
 import { StorageBanner } from '../errors';
@@ -60,7 +67,12 @@ export function EmptyLibrary({ onCreated }: { onCreated(wheelId: string): void }
           )}
         </View>
         <View style={[styles.invitation, isLandscape ? styles.sideInvitation : styles.fullWidth]}>
-          <Text role="heading" variant={isTablet ? 'hero' : 'title'} centered>
+          <Text
+            role="heading"
+            variant={isTablet ? 'hero' : 'title'}
+            centered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             No wheels yet
           </Text>
           <Text tone="muted" centered>

@@ -18,11 +18,13 @@ const LONG_PRESS_MS = 450;
 /** A Pressable skips `onPress` after a long press only if it has an `onLongPress`. */
 function suppressPress(): void {}
 
+/** The picture is beside the text in `row`, and above it in `tile` and, shorter, in `banner`. */
+export type CardLayout = 'row' | 'tile' | 'banner';
+
 interface WheelCardProps {
   wheel: Wheel;
   lastSpinLabel: string;
-  /** True puts the picture above the text, and false beside it. */
-  isStacked: boolean;
+  layout: CardLayout;
   onOpen(wheelId: string): void;
   onOpenMenu: OpenWheelMenu;
 }
@@ -30,7 +32,7 @@ interface WheelCardProps {
 export const WheelCard = memo(function WheelCard({
   wheel,
   lastSpinLabel,
-  isStacked,
+  layout,
   onOpen,
   onOpenMenu,
 }: WheelCardProps): ReactNode {
@@ -38,6 +40,7 @@ export const WheelCard = memo(function WheelCard({
   const cardStyles = useCardStyles();
   const menuButtonRef = useRef<View>(null);
   const segments = useMemo(() => computeSegments(wheel), [wheel]);
+  const isStacked = layout !== 'row';
   const optionCountLabel = formatCount(wheel.options.length, 'option');
   const statuses = listWheelStatuses(wheel);
   const countdownLabel = useCountdownLabel(wheel);
@@ -65,16 +68,16 @@ export const WheelCard = memo(function WheelCard({
           delayLongPress={LONG_PRESS_MS}
           style={[cardStyles.card, styles.card, !isStacked && styles.rowCard]}
         >
-          <View style={[cardStyles.picture, isStacked ? styles.topPicture : styles.sidePicture]}>
+          <View style={[cardStyles.picture, styles[`${layout}Picture`]]}>
             <WheelTile
               themeIndex={wheel.theme}
               segments={segments}
               wheelStyle={wheel.style}
-              showsIcons={isStacked}
+              showsIcons={layout === 'tile'}
             />
           </View>
           <View style={[styles.texts, !isStacked && styles.sideTexts]}>
-            <Text variant="heading" numberOfLines={2} style={styles.name}>
+            <Text variant="heading" numberOfLines={2} style={!isStacked && styles.sideName}>
               {wheel.name}
             </Text>
             <Text variant="caption" tone="muted">
@@ -108,11 +111,12 @@ const useStyles = createStylesHook(({ spacing }) => ({
   cell: { flex: 1 },
   card: { flexGrow: 1 },
   rowCard: { flexDirection: 'row' },
-  topPicture: { aspectRatio: 1.25 },
-  sidePicture: { width: '31%', maxWidth: 112, minHeight: 104 },
+  tilePicture: { aspectRatio: 1.25 },
+  bannerPicture: { height: 112 },
+  rowPicture: { width: '31%', maxWidth: 112, minHeight: 104 },
   texts: { gap: spacing.xxs, padding: 10 },
   sideTexts: { flex: 1, justifyContent: 'center', paddingStart: 14, paddingEnd: spacing.xs },
-  name: { marginEnd: MIN_TOUCH_SIZE - spacing.md },
+  sideName: { marginEnd: MIN_TOUCH_SIZE - spacing.md },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
   menuButton: { position: 'absolute', top: spacing.xxs, end: spacing.xs },
   insetMenuButton: { top: spacing.md, end: spacing.md },

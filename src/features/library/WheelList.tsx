@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { SearchField, Text, useWindowLayout } from '../../components';
 import { useDataState } from '../../data';
@@ -11,12 +11,14 @@ import { StorageBanner } from '../errors';
 import { splitIntoRows, useColumnCount } from './grid';
 import { useCurrentTime } from './useCurrentTime';
 import { useWheelMenu } from './useWheelMenu';
-import { WheelCard } from './WheelCard';
+import { WheelCard, type CardLayout } from './WheelCard';
 import { sortByLastUse } from './wheelOrder';
 import { formatLastSpin } from './wheelSummary';
 
 const SEARCH_MIN_WHEEL_COUNT = 8;
-const MIN_CARD_WIDTHS = { stacked: 240, row: 300 };
+const MIN_CARD_WIDTHS: Record<CardLayout, number> = { row: 300, tile: 240, banner: 240 };
+/** From this text size, a phone's card gives its whole width to the text. */
+const BANNER_MIN_FONT_SCALE = 1.3;
 /** In viewport heights: the visible rows, and one viewport before and after them. */
 const WINDOW_SIZE = 3;
 const INITIAL_ROW_COUNT = 6;
@@ -26,7 +28,10 @@ type WheelRow = (Wheel | null)[];
 export function WheelList({ onOpen }: { onOpen(wheelId: string): void }): ReactNode {
   const styles = useStyles();
   const { isTablet } = useWindowLayout();
-  const columnCount = useColumnCount(MIN_CARD_WIDTHS[isTablet ? 'stacked' : 'row']);
+  const { fontScale } = useWindowDimensions();
+  const phoneLayout = fontScale >= BANNER_MIN_FONT_SCALE ? 'banner' : 'row';
+  const cardLayout = isTablet ? 'tile' : phoneLayout;
+  const columnCount = useColumnCount(MIN_CARD_WIDTHS[cardLayout]);
   const nowMs = useCurrentTime();
   const wheelsById = useDataState(({ wheels }) => wheels);
   const [query, setQuery] = useState('');
@@ -57,7 +62,7 @@ export function WheelList({ onOpen }: { onOpen(wheelId: string): void }): ReactN
               key={wheel.id}
               wheel={wheel}
               lastSpinLabel={formatLastSpin(wheel.lastSpunAt, nowMs)}
-              isStacked={isTablet}
+              layout={cardLayout}
               onOpen={onOpen}
               onOpenMenu={openMenu}
             />

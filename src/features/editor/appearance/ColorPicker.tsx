@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, FieldError, TextField } from '../../../components';
+import { Button, COMPACT_FONT_SCALE, FieldError, TextField } from '../../../components';
 import { optionContentSchema } from '../../../domain/wheelContent';
 import { createStylesHook, useTheme } from '../../../theme';
 import { ChoiceGrid } from './ChoiceGrid';
@@ -51,13 +51,14 @@ export function ColorPicker({ color, onChange, onSelect }: ColorPickerProps): Re
           accessibilityHint={error}
           autoCapitalize="characters"
           autoCorrect={false}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           selectTextOnFocus
           enterKeyHint="done"
           onChangeText={handleHexChange}
           onSubmitEditing={submitHex}
           containerStyle={styles.hexField}
         />
-        <Button label="Use" onPress={submitHex} />
+        <Button size="small" label="Use" onPress={submitHex} />
       </View>
       {error !== undefined && <FieldError message={error} />}
     </View>

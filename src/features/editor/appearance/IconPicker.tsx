@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, SearchField, Text } from '../../../components';
 import { createStylesHook, useTheme } from '../../../theme';
 import { ChoiceGrid } from './ChoiceGrid';
 import { PickerLayout } from './PickerLayout';
 import { searchIcons } from './searchIcons';
+
+/** Grows with the text size, which moves "No icon" to a line of its own. */
+const MIN_SEARCH_WIDTH = 150;
 
 interface IconPickerProps {
   icon: string | null;
@@ -16,15 +19,18 @@ interface IconPickerProps {
 export function IconPicker({ icon, color, onSelect }: IconPickerProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const groups = searchIcons(query);
 
   const field = (
     <View style={styles.searchLine}>
-      <View style={styles.searchField}>
+      <View style={[styles.searchField, { flexBasis: MIN_SEARCH_WIDTH * fontScale }]}>
         <SearchField label="Search icons" query={query} onChange={setQuery} />
       </View>
-      {icon !== null && query === '' && <Button label="No icon" onPress={() => onSelect(null)} />}
+      {icon !== null && query === '' && (
+        <Button size="small" label="No icon" onPress={() => onSelect(null)} />
+      )}
     </View>
   );
   return (
@@ -57,7 +63,7 @@ export function IconPicker({ icon, color, onSelect }: IconPickerProps): ReactNod
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  searchLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  searchField: { flex: 1 },
+  searchLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  searchField: { flexGrow: 1, flexShrink: 1 },
   empty: { gap: spacing.xs, paddingVertical: spacing.xl },
 }));

@@ -16,6 +16,9 @@ import { createStylesHook } from '../../../theme';
 import type { EditorStore } from '../editorStore';
 import type { PasteMode } from '../options/useOptionCommands';
 
+/** The buttons do not scroll, so larger labels would take the preview's height. */
+const LABEL_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+
 interface PasteActionsProps {
   store: EditorStore;
   entries: readonly PastedEntry[];
@@ -80,6 +83,7 @@ export function PasteActions({
           variant={isWheelBlank ? 'primary' : 'secondary'}
           label={isWheelBlank ? 'Add to wheel' : 'Add to list'}
           disabled={!isValid || !fitsAppended}
+          labelProps={LABEL_PROPS}
           onPress={() => submit('append')}
           style={styles.button}
         />
@@ -88,6 +92,7 @@ export function PasteActions({
             variant="primary"
             label="Replace list"
             disabled={!isValid}
+            labelProps={LABEL_PROPS}
             onPress={() => submit('replace')}
             style={styles.button}
           />
@@ -106,5 +111,5 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     borderTopColor: colors.border,
   },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 }));

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { IconButton, TextField, useWindowLayout } from '../../../components';
+import { COMPACT_FONT_SCALE, IconButton, TextField, useWindowLayout } from '../../../components';
 import type { OptionFields } from '../../../domain/draftOptions';
 import {
   assignColumnRole,
@@ -71,6 +71,7 @@ export function PasteForm({
             multiline
             autoFocus={initialText.trim() === ''}
             autoCorrect={false}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             // Laying out megabytes of refused text would freeze the field.
             value={text.length > MAX_PASTE_LENGTH ? '' : text}
             error={list.error}

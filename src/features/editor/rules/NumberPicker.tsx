@@ -1,9 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { Section } from '../../../components';
 import { createStylesHook, FONT_FAMILIES, useTheme } from '../../../theme';
+
+/** Grows with the text size, which puts the pickers of a row below each other. */
+const MIN_WIDTH = 80;
 
 interface NumberPickerProps {
   label: string;
@@ -23,8 +26,9 @@ export function NumberPicker({
 }: NumberPickerProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { flexBasis: MIN_WIDTH * fontScale }]}>
       <Section title={label}>
         <View style={styles.frame}>
           <Picker
@@ -53,7 +57,7 @@ export function NumberPicker({
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
-  column: { flex: 1 },
+  column: { flexGrow: 1 },
   frame: {
     overflow: 'hidden',
     // The iOS drum insets each label by 20 pt a side, and truncates what does not fit.

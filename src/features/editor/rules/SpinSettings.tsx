@@ -62,5 +62,5 @@ const useStyles = createStylesHook(({ spacing }) => ({
   wideStage: { width: WIDE_STAGE_SIZE, height: WIDE_STAGE_SIZE },
   controls: { gap: spacing.lg },
   wideControls: { flex: 1 },
-  pickers: { flexDirection: 'row', gap: spacing.sm },
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));
