@@ -28,12 +28,15 @@ async function readPercentages(page) {
     .allInnerTexts();
 }
 
-/** True if the field has the focus and nothing covers its center. */
-function isFocusedAndVisible(field) {
+async function waitForFocus(page, label) {
+  await page.locator(`[aria-label="${label}"]:focus`).waitFor();
+}
+
+/** True if nothing covers the center of the field. */
+function isUncovered(field) {
   return field.evaluate((input) => {
     const { x, y, width, height } = input.getBoundingClientRect();
-    const topElement = document.elementFromPoint(x + width / 2, y + height / 2);
-    return document.activeElement === input && topElement === input;
+    return document.elementFromPoint(x + width / 2, y + height / 2) === input;
   });
 }
 
@@ -117,9 +120,11 @@ describe('Editor', () => {
   it('moves to the next row at Return, and appends a row after the last', async () => {
     const page = await launchEditor({ options: ['Ana', 'Ben'] }, 'small');
     await page.getByLabel('Option 1 name').press('Enter');
+    await waitForFocus(page, 'Option 2 name');
 
-    for (const name of ['Cy', 'Di', 'Eve']) {
+    for (const [index, name] of ['Cy', 'Di', 'Eve'].entries()) {
       await page.keyboard.press('Enter');
+      await waitForFocus(page, `Option ${index + 3} name`);
       await page.keyboard.type(name, { delay: 30 });
     }
 
@@ -132,7 +137,8 @@ describe('Editor', () => {
 
     await pressButton(page, 'Add option');
 
-    expect(await isFocusedAndVisible(page.getByLabel('Option 41 name'))).toBe(true);
+    await waitForFocus(page, 'Option 41 name');
+    expect(await isUncovered(page.getByLabel('Option 41 name'))).toBe(true);
   });
 
   it('scrolls to the first invalid field at Save, from another tab', async () => {
@@ -144,8 +150,8 @@ describe('Editor', () => {
     await pressButton(page, 'Save');
 
     await page.getByText('Use a weight from 0.1 to 1000').waitFor();
-    await page.waitForTimeout(300);
-    expect(await isFocusedAndVisible(page.getByLabel('Option 60 weight'))).toBe(true);
+    await waitForFocus(page, 'Option 60 weight');
+    expect(await isUncovered(page.getByLabel('Option 60 weight'))).toBe(true);
   });
 
   it('keeps the text and the focus of a row through a rotation', async () => {

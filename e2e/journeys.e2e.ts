@@ -66,7 +66,7 @@ describe('a teacher', () => {
       expect((await drawWinners(page, 30)).sort()).toEqual([...names].sort());
       await pressButton(page, 'Everyone has been picked — Reset pool');
       await pressButton(page, 'Reset');
-      await page.getByText('30 of 30 left').waitFor();
+      await page.getByTestId('pool-counter').getByText('30 of 30 left').waitFor();
 
       await page.addInitScript(
         `{ const getNow = Date.now; Date.now = () => getNow() + ${DAY_MS}; }`,
@@ -81,7 +81,7 @@ describe('a teacher', () => {
       await pressButton(page, 'Edit');
       await replaceOptions(page, updatedNames);
 
-      await page.getByText('29 of 31 left').waitFor();
+      await page.getByTestId('pool-counter').getByText('29 of 31 left').waitFor();
       const [{ options }] = readStoredWheels(await readStorage(page));
       const removedNames = options.filter(({ removed }) => removed).map(({ name }) => name);
       expect(removedNames.sort()).toEqual(pickedNames.sort());
@@ -114,7 +114,7 @@ describe('a host', () => {
       const displayedWinner = page.getByTestId('external-display').getByTestId('winner-name');
       const winners = [];
       while (winners.length < 50) {
-        await pressButton(page, /^Spin( again)?$/);
+        await pressButton(page, 'Spin');
         while (readStoredDraws(await readStorage(page)).length === winners.length) {
           await page.waitForTimeout(50);
         }

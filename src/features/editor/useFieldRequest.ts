@@ -18,7 +18,15 @@ export function useFieldRequest(
   const handleRequest = useEffectEvent(onRequest);
   useEffect(() => {
     if (!request) return;
-    store.setState({ fieldRequest: null });
-    handleRequest(request);
+    // Android runs a frame's view commands before it mounts that frame's views, so an immediate
+    // focus() or scrollTo() would reach a detached input and the old content height. The first
+    // frame can start before this commit is queued; the second follows its mount.
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(() => {
+        store.setState({ fieldRequest: null });
+        handleRequest(request);
+      });
+    });
+    return () => cancelAnimationFrame(frameId);
   }, [store, request]);
 }
