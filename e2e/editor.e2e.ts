@@ -175,6 +175,18 @@ describe('Editor', () => {
     expect((await saveWheel(page)).options).toMatchObject([{ name: 'Di' }, { name: 'Eve' }]);
   });
 
+  it("shows why a list was refused above the sheet's buttons in landscape", async () => {
+    const page = await launchEditor({}, 'landscape');
+
+    await openPasteList(page, 'Ana\n'.repeat(2000));
+
+    // A trial click waits for the end of the opening transition.
+    await page.getByRole('button', { name: 'Close' }).click({ trial: true });
+    const errorBox = await page.getByText(/^This list has 2,000 lines/).boundingBox();
+    const buttonBox = await page.getByRole('button', { name: 'Add to list' }).boundingBox();
+    expect(errorBox.y + errorBox.height).toBeLessThan(buttonBox.y);
+  });
+
   it('saves the speed and duration from the pickers', async () => {
     const page = await launchEditor();
     await selectTab(page, 'Rules');

@@ -1,6 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import { BottomSheet, Button, Text, useConfirm, useToast } from '../../components';
+import {
+  BottomSheet,
+  Button,
+  COMPACT_FONT_SCALE,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../components';
 import { useActions } from '../../data';
 import { MAX_PIN_ATTEMPTS } from '../../domain/lock';
 import { formatCount } from '../../domain/text';
@@ -86,7 +93,7 @@ export function EnterPinSheet({ wheel, actionLabel, visible, onClose }: PromptPr
             onPress={() => void startCountdown()}
           />
         ) : (
-          <Text variant="caption" tone="muted" centered>
+          <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {countdownLabel}. The PIN cancels this.
           </Text>
         )}

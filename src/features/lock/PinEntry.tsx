@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Icon, Text, useWindowLayout, type IconName } from '../../components';
+import { COMPACT_FONT_SCALE, Icon, Text, useWindowLayout, type IconName } from '../../components';
 import { useSettings } from '../../data';
 import { PIN_LENGTH } from '../../domain/lock';
 import { useServices } from '../../services/Services';
@@ -74,10 +74,16 @@ export function PinEntry({
             <Icon name={icon} size={26} color={status.isError ? colors.danger : colors.accent} />
           </View>
         )}
-        <Text variant="heading" tone={status.isError ? 'danger' : 'default'} centered>
+        {/* The status must stay in view together with the keypad. */}
+        <Text
+          variant="heading"
+          tone={status.isError ? 'danger' : 'default'}
+          centered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {status.title}
         </Text>
-        <Text variant="caption" tone="muted" centered>
+        <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {status.detail}
         </Text>
         <PinDots digitCount={digits.length} rejectionCount={rejectionCount} />

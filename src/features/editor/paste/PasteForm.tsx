@@ -74,7 +74,7 @@ export function PasteForm({
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             // Laying out megabytes of refused text would freeze the field.
             value={text.length > MAX_PASTE_LENGTH ? '' : text}
-            error={list.error}
+            accessibilityHint={list.error}
             onChangeText={handleTextChange}
             style={[
               styles.input,
@@ -101,7 +101,7 @@ export function PasteForm({
           contentContainerStyle={styles.previewContent}
           ListHeaderComponent={
             entries.length === 0 ? (
-              <PasteGuide />
+              <PasteGuide error={list.error} />
             ) : (
               <View style={styles.previewHeader}>
                 <ColumnRoles

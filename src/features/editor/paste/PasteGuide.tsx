@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Section, Text } from '../../../components';
+import { Banner, Icon, Section, Text } from '../../../components';
 import { createStylesHook, useTheme } from '../../../theme';
 
 const SOURCES = [
@@ -10,10 +10,13 @@ const SOURCES = [
   { icon: 'table', title: 'A spreadsheet', detail: 'Numbers can set Weight or Max wins.' },
 ] as const;
 
-/** Takes the preview's place while there is nothing to preview. */
-export function PasteGuide(): ReactNode {
+/** Replaces the preview while there is nothing to preview. `error` is why the text was refused. */
+export function PasteGuide({ error }: { error?: string }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  if (error !== undefined) {
+    return <Banner tone="danger" icon="alert-circle" title="Try a shorter list" message={error} />;
+  }
   return (
     <Section title="Copy a list from">
       {SOURCES.map(({ icon, title, detail }) => (
