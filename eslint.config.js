@@ -44,6 +44,7 @@ const boundaryZones = [
   { target: ['./src', './index.ts', './modules', './server'], from: ['./dev', './test', './e2e'] },
   { target: './src/!(services)/**', from: ['./src/services/native', './modules'] },
   { target: ['./src/*.tsx', './src/services/*.ts'], from: ['./src/services/native', './modules'] },
+  { target: './index.ts', from: './modules' },
   { target: './server', from: './src', except: ['./domain/sharePayload.ts'] },
 ];
 
