@@ -21,6 +21,18 @@ describe('App', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
+  it('hides the splash screen when the first render throws', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    hide.mockClear();
+    function FaultyView() {
+      throw new Error('Injected render error');
+    }
+
+    await renderApp({ children: <FaultyView /> });
+
+    expect(hide).toHaveBeenCalled();
+  });
+
   it('hides the splash screen once the wheels have loaded', async () => {
     hide.mockClear();
 

@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmProvider, PortalHost, ToastProvider } from './components';
-import { createStores, StoresContext, useDataState } from './data';
+import { createStores, StoresContext, useActions, useDataState } from './data';
 import { ErrorBoundary } from './features/errors';
 import { LockProvider } from './features/lock';
 import { ExternalDisplayHost } from './features/presenter';
@@ -25,13 +25,22 @@ function AppContent({ children }: Pick<AppProps, 'children'>): ReactNode {
   const areFontsLoaded = useAppFonts();
   const isDataLoaded = useDataState(({ isLoaded }) => isLoaded);
   const themeIndex = useDataState(({ settings }) => settings.defaultTheme);
+  const { setActiveWheel } = useActions();
+  const [hasRecovered, setHasRecovered] = useState(false);
+
+  /** The launch link or a revealed draw would reopen the screen that failed. */
+  function handleRecover(): void {
+    setHasRecovered(true);
+    void setActiveWheel(null);
+  }
+
   // The splash screen stays until NavigationRoot is ready.
   if (!areFontsLoaded || !isDataLoaded) return null;
 
   return (
     <ThemeProvider themeIndex={themeIndex}>
-      <ErrorBoundary>
-        <NavigationRoot>
+      <ErrorBoundary onRecover={handleRecover}>
+        <NavigationRoot ignoresLaunchLink={hasRecovered}>
           <ActionSheetProvider>
             <ToastProvider>
               <SpinProvider>

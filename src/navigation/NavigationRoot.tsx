@@ -12,12 +12,24 @@ import { useTheme } from '../theme';
 import { createLinking } from './linking';
 import type { StackRoutes } from './routes';
 
-export function NavigationRoot({ children }: { children: ReactNode }): ReactNode {
+interface NavigationRootProps {
+  /** `Linking.getInitialURL` returns the same link at every mount in a process. */
+  ignoresLaunchLink: boolean;
+  children: ReactNode;
+}
+
+export function NavigationRoot({ ignoresLaunchLink, children }: NavigationRootProps): ReactNode {
   const { spin } = useStores();
   const shareOrigin = useServices().share?.origin;
   const { colors } = useTheme();
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const linking = useMemo(() => createLinking(shareOrigin), [shareOrigin]);
+  const linking = useMemo(
+    () => ({
+      ...createLinking(shareOrigin),
+      ...(ignoresLaunchLink && { getInitialURL: () => null }),
+    }),
+    [shareOrigin, ignoresLaunchLink],
+  );
   const theme = useMemo(
     () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } }),
     [colors.background],

@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Component, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -23,17 +24,34 @@ function ErrorView({ onRecover }: { onRecover(): void }): ReactNode {
   );
 }
 
+interface ErrorBoundaryProps {
+  onRecover(): void;
+  children: ReactNode;
+}
+
 /** Replaces `children` after a render error. Recovering mounts them afresh, at the wheel list. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
     return { hasError: true };
   }
 
+  /** An error in the first render occurs before the navigator has hidden the splash screen. */
+  override componentDidCatch(): void {
+    hideSplashScreen();
+  }
+
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <ErrorView onRecover={() => this.setState({ hasError: false })} />;
+    return (
+      <ErrorView
+        onRecover={() => {
+          this.props.onRecover();
+          this.setState({ hasError: false });
+        }}
+      />
+    );
   }
 }
 

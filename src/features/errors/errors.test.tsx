@@ -1,10 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createWheel } from '../../../test/factories';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
 describe('ErrorBoundary', () => {
-  it('leads back to the wheel list after a render error', async () => {
+  afterEach(() => Linking.getInitialURL.mockResolvedValue(null));
+
+  it.each([
+    ['icon', null],
+    ['link', 'spinlight://import/invalid'],
+  ])('leads back to the wheel list after a launch by %s', async (_source, launchLink) => {
+    Linking.getInitialURL.mockResolvedValue(launchLink);
     jest.spyOn(console, 'error').mockImplementation(() => {});
     let throwsOnRender = true;
     function FaultyView() {
