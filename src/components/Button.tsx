@@ -15,7 +15,7 @@ const LOOK_TONES = {
   danger: 'danger',
 } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   variant?: 'primary' | 'secondary' | 'quiet' | 'danger';

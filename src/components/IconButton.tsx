@@ -11,6 +11,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** The accessible name. */
   label: string;
   showsLabel?: boolean;
+  maxLabelScale?: number;
   variant?: 'filled' | 'plain';
   tone?: TextTone;
 }
@@ -19,6 +20,7 @@ export function IconButton({
   icon,
   label,
   showsLabel = false,
+  maxLabelScale = COMPACT_FONT_SCALE,
   variant = 'filled',
   tone = 'default',
   style,
@@ -36,7 +38,7 @@ export function IconButton({
           variant="caption"
           tone="muted"
           centered
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={maxLabelScale}
           style={styles.label}
         >
           {label}

@@ -25,7 +25,6 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        disableFullscreenUI
         containerStyle={styles.field}
       />
       {query !== '' && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme, type Theme } from '../theme';
@@ -23,6 +23,7 @@ export const MAX_FONT_SCALE = 2;
 export const COMPACT_FONT_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof Theme['typography'];
   tone?: TextTone;
   centered?: boolean;

@@ -1,11 +1,18 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { createStylesHook, FONT_FAMILIES, MIN_TOUCH_SIZE, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
 
-export interface InputProps extends TextInputProps {
+interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   /** The accessible name. */
   label: string;
@@ -21,6 +28,11 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS colors its caret with this prop. Android would fill the selection with it, opaquely.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
+      // In landscape, Android's keyboard would otherwise replace the screen with its own editor.
+      disableFullscreenUI
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.input, props.multiline && styles.multiline, style]}

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { createStylesHook, MIN_TOUCH_SIZE } from '../theme';
+import { recordPressedControl } from './screenReader';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   ref?: Ref<View>;
@@ -16,13 +17,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of every control: a button of at least 44 pt that shrinks slightly while pressed. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, disabled, onPress, ...props }: TouchableProps): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...props}
+      onPress={
+        onPress &&
+        ((event) => {
+          recordPressedControl(event);
+          onPress(event);
+        })
+      }
       style={({ pressed }) => [
         styles.base,
         disabled && styles.disabled,

@@ -1,7 +1,7 @@
 export { Backdrop } from './backdrop';
 export { Banner } from './Banner';
 export { BrandMark } from './BrandMark';
-export { Button, type ButtonProps } from './Button';
+export { Button } from './Button';
 export { Chip } from './Chip';
 export { ChoiceCard } from './ChoiceCard';
 export { EmptyState } from './EmptyState';
@@ -16,6 +16,7 @@ export { PortalHost } from './overlay/Portal';
 export { ToastProvider, useToast } from './overlay/ToastProvider';
 export { Pill } from './Pill';
 export { Screen } from './Screen';
+export { announceWithPriority } from './screenReader';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';

@@ -1,4 +1,3 @@
-export type { PinResult } from './actions/lockActions';
 export { createStores, type Actions, type Stores } from './createStores';
 export { ActionError, type ActionErrorCode } from './errors';
 export {

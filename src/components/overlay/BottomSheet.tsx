@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStylesHook, useTheme } from '../../theme';
 import { IconButton } from '../IconButton';
 import { COMPACT_FONT_SCALE, Text } from '../Text';
-import { Overlay, type OverlayProps } from './Overlay';
+import { Overlay, type OverlayProps, type PanelProps } from './Overlay';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
 const DRAG_CLOSE_DISTANCE = 90;
@@ -29,13 +24,14 @@ interface BottomSheetProps extends OverlayProps {
 
 function SheetPanel({
   progress,
+  titleRef,
   title,
   subtitle,
   footer,
   scrolls = true,
   onClose,
   children,
-}: BottomSheetProps & { progress: SharedValue<number> }): ReactNode {
+}: BottomSheetProps & PanelProps): ReactNode {
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -70,6 +66,8 @@ function SheetPanel({
             <View style={styles.header}>
               <View style={styles.titles}>
                 <Text
+                  ref={titleRef}
+                  accessible
                   role="heading"
                   variant="heading"
                   numberOfLines={2}
@@ -106,9 +104,7 @@ function SheetPanel({
 }
 
 export function BottomSheet(props: BottomSheetProps): ReactNode {
-  return (
-    <Overlay {...props} renderPanel={(progress) => <SheetPanel {...props} progress={progress} />} />
-  );
+  return <Overlay {...props} renderPanel={(panel) => <SheetPanel {...props} {...panel} />} />;
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({

@@ -4,7 +4,7 @@ import { ThemeProvider, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Dialog } from './Dialog';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, useTheme } from '../../theme';
 import { Text } from '../Text';
-import { Overlay, type OverlayProps } from './Overlay';
+import { Overlay, type OverlayProps, type PanelProps } from './Overlay';
 
 interface DialogProps extends OverlayProps {
   message?: string;
@@ -15,10 +15,11 @@ interface DialogProps extends OverlayProps {
 
 function DialogPanel({
   progress,
+  titleRef,
   title,
   message,
   children,
-}: DialogProps & { progress: SharedValue<number> }): ReactNode {
+}: DialogProps & PanelProps): ReactNode {
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,7 +36,14 @@ function DialogPanel({
     >
       <Animated.View style={[styles.panel, entranceStyle]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title" centered style={styles.title}>
+          <Text
+            ref={titleRef}
+            accessible
+            role="heading"
+            variant="title"
+            centered
+            style={styles.title}
+          >
             {title}
           </Text>
           {message ? (
@@ -51,12 +59,7 @@ function DialogPanel({
 }
 
 export function Dialog(props: DialogProps): ReactNode {
-  return (
-    <Overlay
-      {...props}
-      renderPanel={(progress) => <DialogPanel {...props} progress={progress} />}
-    />
-  );
+  return <Overlay {...props} renderPanel={(panel) => <DialogPanel {...props} {...panel} />} />;
 }
 
 const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({

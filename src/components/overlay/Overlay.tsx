@@ -1,12 +1,19 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import {
-  AccessibilityInfo,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
   BackHandler,
   Keyboard,
   Platform,
   Pressable,
   StyleSheet,
   View,
+  type Text,
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -19,17 +26,25 @@ import Animated, {
 
 import { createStylesHook, useTheme } from '../../theme';
 import { Portal } from './Portal';
+import { useOverlayFocus } from './useOverlayFocus';
+import { useRouteChange } from './useRouteChange';
 
 export interface OverlayProps {
   visible: boolean;
   title: string;
-  /** Called for the scrim, Android's back button and the screen reader's escape gesture. */
+  /** Called for the scrim, Android's back button, VoiceOver's escape gesture and a route change. */
   onClose(): void;
 }
 
+export interface PanelProps {
+  /** From 0 (closed) to 1 (open). */
+  progress: SharedValue<number>;
+  /** Attach to the title, which takes the screen reader's focus. */
+  titleRef: Ref<Text>;
+}
+
 interface OverlayContentProps extends OverlayProps {
-  /** `progress` runs from 0 (closed) to 1 (open). */
-  renderPanel(progress: SharedValue<number>): ReactNode;
+  renderPanel(props: PanelProps): ReactNode;
 }
 
 function OverlayLayer({ visible, title, onClose, renderPanel }: OverlayContentProps): ReactNode {
@@ -38,7 +53,8 @@ function OverlayLayer({ visible, title, onClose, renderPanel }: OverlayContentPr
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const close = useEffectEvent(onClose);
-  const announceTitle = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(title));
+  const titleRef = useOverlayFocus(visible);
+  useRouteChange(visible, onClose);
 
   useEffect(() => {
     progress.set(
@@ -47,7 +63,6 @@ function OverlayLayer({ visible, title, onClose, renderPanel }: OverlayContentPr
         easing: Easing.out(Easing.cubic),
       }),
     );
-    if (visible) announceTitle();
   }, [visible, progress, animation]);
 
   useEffect(() => {
@@ -60,7 +75,9 @@ function OverlayLayer({ visible, title, onClose, renderPanel }: OverlayContentPr
   }, [visible]);
 
   return (
+    // A flattened view would not be an ancestor of the panel, and would miss the escape gesture.
     <View
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-modal={visible}
@@ -72,7 +89,7 @@ function OverlayLayer({ visible, title, onClose, renderPanel }: OverlayContentPr
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.layer} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        {renderPanel(progress)}
+        {renderPanel({ progress, titleRef })}
       </KeyboardAvoidingView>
     </View>
   );

@@ -5,15 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, ThemeProvider, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
-import { getToneColor, Text } from '../Text';
+import { COMPACT_FONT_SCALE, getToneColor, MAX_FONT_SCALE, Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useWindowLayout } from '../useWindowLayout';
+import { useRouteChange } from './useRouteChange';
 
 const DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
 /** The toast sits below the header, so that Back and Save stay reachable. */
 const HEADER_HEIGHT = 64;
 
-export interface Toast {
+interface Toast {
   message: string;
   icon?: IconName;
   tone?: 'accent' | 'danger';
@@ -34,6 +36,8 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
     icon = tone === 'danger' ? 'alert-circle' : 'check-circle',
     action,
   } = toast;
+  // A toast cannot scroll, and must not cover the screen.
+  const maxFontScale = useWindowLayout().isNarrow ? COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   const fadeMs = theme.animation.normalMs;
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -62,12 +66,12 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
     <View style={[styles.area, { top: insets.top + HEADER_HEIGHT }]}>
       <Animated.View role="status" style={[styles.toast, !action && styles.passive, fadeStyle]}>
         <Icon name={icon} color={getToneColor(theme, tone)} />
-        <Text variant="bodyStrong" style={styles.message}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={maxFontScale} style={styles.message}>
           {message}
         </Text>
         {action && (
           <Touchable onPress={handleActionPress} style={styles.action}>
-            <Text variant="bodyStrong" tone="accent" centered>
+            <Text variant="bodyStrong" tone="accent" centered maxFontSizeMultiplier={maxFontScale}>
               {action.label}
             </Text>
           </Touchable>
@@ -80,6 +84,8 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ThemedToast | null>(null);
   const dismissToast = useCallback(() => setToast(null), []);
+  // An action such as Retry belongs to the screen that offered it.
+  useRouteChange(toast?.action !== undefined, dismissToast);
   return (
     <ToastContext value={setToast}>
       {children}

@@ -14,8 +14,7 @@ import type { ActionContext } from '../actionContext';
 import type { LockGrant } from '../lockGuard';
 
 /** After a refusal, the wheel's `failedPinCount` and `pinRetryAt` give the details. */
-export type PinResult =
-  { status: 'granted'; grant: LockGrant } | { status: 'wrongPin' | 'delayed' };
+type PinResult = { status: 'granted'; grant: LockGrant } | { status: 'wrongPin' | 'delayed' };
 
 export interface LockActions {
   /** A null `pin` locks without one. Refused for a wheel that is already locked. */

@@ -30,6 +30,14 @@ describe('Presenter', () => {
     expect(orientation.lockLandscape).toHaveBeenCalled();
   });
 
+  it('does not return to its rest text before the reveal', async () => {
+    await renderPresenter();
+
+    await pressSpin();
+
+    expect(screen.queryByText('Test wheel')).toBeNull();
+  });
+
   it('keeps the screen awake', async () => {
     useKeepAwake.mockClear();
 

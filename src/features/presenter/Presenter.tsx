@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { Button } from '../../components';
+import { Button, COMPACT_FONT_SCALE } from '../../components';
 import { useActions } from '../../data';
 import type { Wheel } from '../../domain/wheel';
 import {
@@ -47,7 +47,13 @@ function PresenterContent({ wheel, layout }: { wheel: Wheel; layout: PresenterLa
       <StagePanel wheel={wheel} layout={layout} emptyPoolMessage={EMPTY_POOL_MESSAGE} />
       <SlidingFrame frame={layout.button} shift={shift / 2}>
         {isPoolEmpty && phase === 'idle' ? (
-          <Button icon="restore" label="Reset pool" onPress={resetPool} style={styles.button} />
+          <Button
+            icon="autorenew"
+            label="Reset pool"
+            onPress={resetPool}
+            style={styles.button}
+            labelProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
+          />
         ) : (
           <SpinButton wheel={wheel} fontSize={26 * layout.scale} style={styles.button} />
         )}

@@ -6,9 +6,9 @@ import {
   useLayoutEffect,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { announceWithPriority } from '../../components';
 import { useActions, useSpinState, useWheel } from '../../data';
 import { getInitialRotation } from '../../domain/segments';
 import type { SpinPlan } from '../../domain/spinPlan';
@@ -41,7 +41,7 @@ function SpinDriver({ wheel }: { wheel: Wheel }): null {
   });
   const announceWinner = useEffectEvent(({ winner }: SpinPlan) => {
     playCue('winner');
-    AccessibilityInfo.announceForAccessibility(`Winner: ${winner.name}`);
+    announceWithPriority(`Winner: ${winner.name}`);
   });
 
   useLayoutEffect(() => resetRotation(), []);

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { createNames, createWheel } from '../../../test/factories';
 import { failWrites } from '../../../test/memoryStorage';
@@ -71,7 +73,11 @@ describe('a spin', () => {
 
     await spinToEnd();
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Winner: Ben');
+    const announce = Platform.select({
+      ios: AccessibilityInfo.announceForAccessibilityWithOptions,
+      android: AccessibilityInfo.announceForAccessibility,
+    });
+    expect(announce.mock.lastCall[0]).toBe('Winner: Ben');
   });
 
   it('makes full turns for its whole duration 20 times in a row, on the same winner', async () => {
@@ -121,6 +127,27 @@ describe('a spin', () => {
     await advanceTime(SPIN_MS);
 
     expect(readDraws()).toHaveLength(1);
+  });
+
+  it('withdraws Retry when the host opens another screen', async () => {
+    const { storage } = await renderWheel();
+    failWrites(storage);
+    await pressSpin();
+
+    await pressControl('Edit');
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('withdraws Retry when the next spin starts', async () => {
+    const { storage } = await renderWheel();
+    const endFault = failWrites(storage);
+    await pressSpin();
+    endFault();
+
+    await spinToEnd();
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   it('is committed when the host leaves the screen', async () => {
@@ -177,6 +204,24 @@ describe('the gesture', () => {
 
     // The wheel opens at 300°, and the drag sweeps 45°.
     expect([readRotation(), readDraws()]).toEqual([345, []]);
+  });
+
+  it('reads out the name under the pointer when a finger stops right after a tick', async () => {
+    await renderWheel({ options: createNames(8) });
+    const { handlers } = getByGestureTestId('wheel-gesture');
+    const center = screen.getByTestId('wheel-gesture-area').props.style.width / 2;
+    handlers.onStart({ x: center, y: center - 100 });
+
+    // Each move sweeps 45°, which is one segment.
+    for (const y of [center - 100, center]) {
+      handlers.onUpdate({ x: center + 100, y });
+      await advanceTime(20);
+    }
+    await advanceTime(200);
+
+    const strip = screen.getByTestId('readout-strip', { includeHiddenElements: true });
+    const rowHeight = 44;
+    expect(-getAnimatedStyle(strip).transform[0].translateY / rowHeight).toBe(6);
   });
 
   it('spins counterclockwise onto the winner after a drag to a negative angle', async () => {

@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Header, IconButton, Text, Touchable } from '../../components';
+import {
+  COMPACT_FONT_SCALE,
+  Header,
+  IconButton,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../components';
 import type { Wheel } from '../../domain/wheel';
 import { formatCount } from '../../domain/text';
 import { LockCountdown } from '../lock';
@@ -25,6 +32,8 @@ function describeWheel({ hiddenOdds, oddsMode, options, locked }: Wheel): string
 /** What the readout shows while the wheel rests. */
 function RestMessage({ wheel, commands }: { wheel: Wheel; commands: WheelCommands }): ReactNode {
   const { phase, isPoolEmpty } = useSpinView(wheel);
+  // The readout of a short window has no room for a second line.
+  const { isShort } = useWindowLayout();
   if (phase !== 'idle') return null;
   if (isPoolEmpty) {
     return (
@@ -33,7 +42,7 @@ function RestMessage({ wheel, commands }: { wheel: Wheel; commands: WheelCommand
           variant="bodyStrong"
           tone="accent"
           centered
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={isShort ? 1 : COMPACT_FONT_SCALE}
         >
           {EMPTY_POOL_MESSAGE}
         </Text>

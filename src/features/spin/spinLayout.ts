@@ -12,7 +12,7 @@ const CONTROLS_HEIGHT = { compact: 188, regular: 216, large: 248 };
 const READOUT_HEIGHT = { compact: 44, regular: 60, large: 90 };
 
 /** Where each part of the Spin screen goes, within its safe area. */
-export interface SpinLayout {
+interface SpinLayout {
   pointerSide: PointerSide;
   isCompact: boolean;
   header: Frame;

@@ -8,7 +8,7 @@ import type { Wheel } from '../../domain/wheel';
 import type { WheelPhase } from '../wheel';
 import { useStableSegments } from './motion/useStableSegments';
 
-export interface SpinView {
+interface SpinView {
   phase: WheelPhase;
   /** Those of the plan until its reveal closes, so that the pointer stays on the winner. */
   segments: readonly Segment[];

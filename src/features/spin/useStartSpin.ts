@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { useToast } from '../../components';
 import { useActions } from '../../data';
 import { useRunAction } from '../errors';
 import { useActiveMotion } from './SpinProvider';
@@ -9,9 +10,14 @@ export function useStartSpin(): (velocity: number) => void {
   const actions = useActions();
   const runAction = useRunAction();
   const { rotation } = useActiveMotion();
-  // The angle is read inside the action, so that Retry starts from where the wheel then rests.
+  const showToast = useToast();
   return useCallback(
-    (velocity) => void runAction(() => actions.startSpin({ angle: rotation.get(), velocity })),
-    [actions, runAction, rotation],
+    (velocity) => {
+      // An earlier Retry would draw a second time, or act on a pool that this draw changes.
+      showToast(null);
+      // The angle is read inside the action, so that Retry starts from where the wheel then rests.
+      void runAction(() => actions.startSpin({ angle: rotation.get(), velocity }));
+    },
+    [actions, runAction, rotation, showToast],
   );
 }

@@ -58,7 +58,7 @@ export function useWheelCommands(
     },
     reset: {
       label: 'Reset pool',
-      icon: 'restore',
+      icon: 'autorenew',
       disabled: disabled || !canReset,
       onPress: resetPool,
     },

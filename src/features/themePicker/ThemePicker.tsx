@@ -8,8 +8,9 @@ import type { WheelStyle } from '../../domain/wheelContent';
 import { createStylesHook, getTheme, THEMES } from '../../theme';
 import { WheelTile } from './WheelTile';
 
-/** The narrowest window in which four cards show the longest theme name. */
-const FOUR_COLUMN_WIDTH = 360;
+/** The window width that each card needs to show the longest theme name, at the default text size. */
+const COLUMN_WIDTH = 90;
+const MAX_COLUMN_COUNT = 4;
 
 interface ThemePickerProps {
   /** The accessible name of the group. */
@@ -32,7 +33,8 @@ export function ThemePicker({
 }: ThemePickerProps): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const fitsFourColumns = width >= FOUR_COLUMN_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
+  const columnWidth = COLUMN_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(width / columnWidth));
   const selectedPalette = getTheme(selectedIndex).palette;
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -43,7 +45,7 @@ export function ThemePicker({
           isSelected={index === selectedIndex}
           disabled={disabled}
           onPress={() => onSelect(index)}
-          style={{ width: fitsFourColumns ? '25%' : '33.3%' }}
+          style={{ width: `${Math.floor(100 / columnCount)}%` }}
         >
           <WheelTile
             themeIndex={index}

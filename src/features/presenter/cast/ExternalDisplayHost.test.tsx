@@ -126,6 +126,15 @@ describe('a connected display', () => {
     expect(getDisplay().getByText('Spinlight')).toBeOnTheScreen();
   });
 
+  it('closes the help sheet', async () => {
+    const { services } = await renderSpinScreen(createWheel());
+    await pressControl('Show on a TV');
+
+    await changeDisplay(services.cast.connect);
+
+    expect(screen.queryByText('With a cable')).toBeNull();
+  });
+
   it('takes over from Presenter', async () => {
     const { services } = await renderSpinScreen(createWheel());
     await pressControl('Presenter');

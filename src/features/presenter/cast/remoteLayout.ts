@@ -3,7 +3,7 @@ import { computeSpinLayout, type Frame } from '../../spin';
 
 const MAX_DIAL_SIZE = 460;
 
-export interface RemoteLayout {
+interface RemoteLayout {
   header: Frame;
   /** The Spin button and its rings, where the Spin screen has the wheel. */
   wheel: Frame;

@@ -15,7 +15,7 @@ interface StagePanelProps {
 
 /** The text that an audience reads beside the wheel. It never includes odds. */
 export function StagePanel({ wheel, layout, emptyPoolMessage }: StagePanelProps): ReactNode {
-  const { segments, revealedPlan, isPoolEmpty } = useSpinView(wheel);
+  const { phase, segments, revealedPlan, isPoolEmpty } = useSpinView(wheel);
   const { text, scale } = layout;
   const box = {
     width: text.width,
@@ -31,11 +31,14 @@ export function StagePanel({ wheel, layout, emptyPoolMessage }: StagePanelProps)
       >
         <Caption text={describePool(wheel)} scale={scale} />
         <Readout segments={segments} {...box} maxFontSize={60 * scale}>
-          <FittedName
-            name={isPoolEmpty ? emptyPoolMessage : wheel.name}
-            box={box}
-            maxFontSize={(isPoolEmpty ? 34 : 52) * scale}
-          />
+          {/* The wheel rests while its draw is committed, which is too early for this text. */}
+          {phase === 'idle' && (
+            <FittedName
+              name={isPoolEmpty ? emptyPoolMessage : wheel.name}
+              box={box}
+              maxFontSize={(isPoolEmpty ? 34 : 52) * scale}
+            />
+          )}
         </Readout>
       </View>
       {revealedPlan && <WinnerReveal name={revealedPlan.winner.name} layout={layout} />}

@@ -34,6 +34,10 @@ export function WinnerReveal({ name, layout: { reveal, scale } }: WinnerRevealPr
 
 const useStyles = createStylesHook(({ colors }) => ({
   reveal: { position: 'absolute', justifyContent: 'center', pointerEvents: 'none' },
-  // A halo separates the letters from the confetti behind them.
-  name: { textShadowColor: colors.background, textShadowRadius: 10 },
+  // A halo separates the letters from the confetti behind them. iOS draws none without an offset.
+  name: {
+    textShadowColor: colors.background,
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius: 10,
+  },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '../../../components';
+import { COMPACT_FONT_SCALE, IconButton, useWindowLayout } from '../../../components';
 import type { Wheel } from '../../../domain/wheel';
 import { createStylesHook } from '../../../theme';
 import { PoolCounter } from '../pool/PoolCounter';
@@ -26,6 +26,9 @@ export function SpinControls({
 }: SpinControlsProps): ReactNode {
   const styles = useStyles();
   const { phase } = useSpinView(wheel);
+  const { isNarrow } = useWindowLayout();
+  // Five enlarged labels would wrap, and compact controls have no room for a second line.
+  const maxLabelScale = isCompact && isNarrow ? 1 : COMPACT_FONT_SCALE;
   return (
     <View style={styles.controls}>
       <View style={styles.poolRow}>
@@ -43,7 +46,13 @@ export function SpinControls({
       <SpinButton wheel={wheel} fontSize={22} style={{ height: isCompact ? 56 : 66 }} />
       <View style={styles.bar}>
         {BAR_COMMANDS.map((name) => (
-          <IconButton key={name} showsLabel {...commands[name]} style={styles.barButton} />
+          <IconButton
+            key={name}
+            showsLabel
+            maxLabelScale={maxLabelScale}
+            {...commands[name]}
+            style={styles.barButton}
+          />
         ))}
       </View>
     </View>

@@ -34,7 +34,7 @@ interface WinnerCardProps {
 export function WinnerCard({ wheel, plan, width }: WinnerCardProps): ReactNode {
   const { colors, spacing } = useTheme();
   const styles = useStyles();
-  const { isShort, isTablet } = useWindowLayout();
+  const { isNarrow, isShort, isTablet } = useWindowLayout();
   const actions = useActions();
   const runAction = useRunAction();
   const startSpin = useStartSpin();
@@ -75,7 +75,7 @@ export function WinnerCard({ wheel, plan, width }: WinnerCardProps): ReactNode {
         >
           {isUnsaved
             ? "Result kept, but couldn't finish saving"
-            : [...chance, describePool(wheel)].join(' · ')}
+            : [...chance, describePool(wheel)].join(isNarrow ? '\n' : ' · ')}
         </Text>
         <Touchable
           aria-label={quietAction.label}

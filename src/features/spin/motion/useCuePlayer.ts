@@ -6,13 +6,11 @@ import type { FeedbackCue } from '../../../services/FeedbackService';
 import { useServices } from '../../../services/Services';
 
 /** Returns a function that plays a cue on each channel that both the wheel and Settings allow. */
-export function useCuePlayer(
-  wheel: Pick<Wheel, 'sound' | 'haptics'> | undefined,
-): (cue: FeedbackCue) => void {
+export function useCuePlayer(wheel: Pick<Wheel, 'sound' | 'haptics'>): (cue: FeedbackCue) => void {
   const { feedback } = useServices();
   const settings = useSettings();
-  const playsSound = settings.sound && wheel?.sound === true;
-  const playsHaptics = settings.haptics && wheel?.haptics === true;
+  const playsSound = settings.sound && wheel.sound;
+  const playsHaptics = settings.haptics && wheel.haptics;
 
   useEffect(() => {
     if (playsSound) feedback.preloadSounds();

@@ -24,13 +24,15 @@ export function useTicks(
     (angle) => {
       const index = findSegmentIndex(endAngles, angle);
       if (index === pointerIndex.get()) return;
-      if (source.get() !== 'none') {
-        const now = Date.now();
-        if (Math.abs(now - lastTickTime.get()) < MIN_TICK_INTERVAL_MS) return;
+      const now = Date.now();
+      const isTickDue = Math.abs(now - lastTickTime.get()) >= MIN_TICK_INTERVAL_MS;
+      // Only a spin is sure to have a next frame. A finger can stop at any angle.
+      if (source.get() === 'spin' && !isTickDue) return;
+      pointerIndex.set(index);
+      if (source.get() !== 'none' && isTickDue) {
         lastTickTime.set(now);
         scheduleOnRN(playCue, 'tick');
       }
-      pointerIndex.set(index);
     },
     [endAngles, playCue],
   );

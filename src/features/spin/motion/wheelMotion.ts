@@ -22,11 +22,11 @@ export interface WheelMotion {
   source: SharedValue<'none' | 'gesture' | 'spin'>;
   /** Degrees a second at the last release of a gesture, until the wheel stops. */
   releaseVelocity: SharedValue<number>;
-  /** The segment under the pointer, updated at the tick rate. */
+  /** The segment under the pointer. During a spin it is updated at the tick rate. */
   pointerIndex: SharedValue<number>;
 }
 
-export type SpinPath = Pick<SpinPlan, 'startAngle' | 'targetAngle' | 'durationMs'>;
+type SpinPath = Pick<SpinPlan, 'startAngle' | 'targetAngle' | 'durationMs'>;
 
 export function useWheelMotion(initialRotation: number): WheelMotion {
   const rotation = useSharedValue(initialRotation);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, isIconName, Switch, Text } from '../../../components';
+import { Icon, isIconName, Switch, Text, useWindowLayout } from '../../../components';
 import { getOptionStatus, type OptionStatus } from '../../../domain/eligibility';
 import { formatPercentage } from '../../../domain/odds';
 import { formatCount } from '../../../domain/text';
@@ -34,17 +34,25 @@ export function PoolRow({ option, probability, onToggle }: PoolRowProps): ReactN
   const status = getOptionStatus(option);
   const isEligible = status === 'eligible';
   const swatchColor = isEligible ? option.color : colors.border;
+  const { isNarrow } = useWindowLayout();
+  const chance = probability !== null && isEligible && (
+    <Text variant="bodyStrong" tone="accent">
+      {formatPercentage(probability)}
+    </Text>
+  );
   return (
     <View style={styles.row}>
-      <View style={[styles.swatch, { backgroundColor: swatchColor }]}>
-        {isIconName(option.icon) && (
-          <Icon
-            name={option.icon}
-            size={18}
-            color={isEligible ? getLabelColor(swatchColor) : colors.textMuted}
-          />
-        )}
-      </View>
+      {!isNarrow && (
+        <View style={[styles.swatch, { backgroundColor: swatchColor }]}>
+          {isIconName(option.icon) && (
+            <Icon
+              name={option.icon}
+              size={18}
+              color={isEligible ? getLabelColor(swatchColor) : colors.textMuted}
+            />
+          )}
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong" tone={isEligible ? 'default' : 'muted'}>
           {option.name}
@@ -53,12 +61,9 @@ export function PoolRow({ option, probability, onToggle }: PoolRowProps): ReactN
           variant="caption"
           tone="muted"
         >{`${STATUS_LABELS[status]} · ${describeWins(option)}`}</Text>
+        {isNarrow && chance}
       </View>
-      {probability !== null && isEligible && (
-        <Text variant="bodyStrong" tone="accent">
-          {formatPercentage(probability)}
-        </Text>
-      )}
+      {!isNarrow && chance}
       <Switch label={`Include ${option.name}`} value={option.enabled} onChange={onToggle} />
     </View>
   );

@@ -29,7 +29,7 @@ export function PoolSheet({ wheel, visible, onClose }: PoolSheetProps): ReactNod
       subtitle={`${describePool(wheel)} · Turn off anyone who is away`}
       scrolls={false}
       onClose={onClose}
-      footer={canReset && <Button icon="restore" label="Reset pool" onPress={resetPool} />}
+      footer={canReset && <Button icon="autorenew" label="Reset pool" onPress={resetPool} />}
     >
       <FlatList
         data={wheel.options}
