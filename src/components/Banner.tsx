@@ -57,7 +57,7 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

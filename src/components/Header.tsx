@@ -18,11 +18,12 @@ interface HeaderProps {
 /** The bar of a pushed screen. */
 export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactNode {
   const styles = useStyles();
-  // Equal sides keep the title centered.
+  const { isNarrow } = useWindowLayout();
+  // Equal sides keep the title centered, unless it needs the room.
   const [actionSize, handleActionLayout] = useElementSize();
   return (
     <View style={styles.bar}>
-      <View style={[styles.side, { minWidth: actionSize?.width }]}>
+      <View style={[styles.side, !isNarrow && { minWidth: actionSize?.width }]}>
         <IconButton
           icon={I18nManager.isRTL ? 'chevron-right' : 'chevron-left'}
           label="Back"

@@ -9,7 +9,7 @@ import { Overlay, type OverlayProps, type PanelProps } from './Overlay';
 
 interface DialogProps extends OverlayProps {
   message?: string;
-  /** The dialog's buttons, and any content before them. */
+  /** The dialog's buttons, which stay in view while the message scrolls. */
   children: ReactNode;
 }
 
@@ -35,7 +35,7 @@ function DialogPanel({
       ]}
     >
       <Animated.View style={[styles.panel, entranceStyle]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
           <Text
             ref={titleRef}
             accessible
@@ -51,8 +51,8 @@ function DialogPanel({
               {message}
             </Text>
           ) : null}
-          <View style={styles.actions}>{children}</View>
         </ScrollView>
+        <View style={styles.actions}>{children}</View>
       </Animated.View>
     </View>
   );
@@ -80,7 +80,8 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow.overlay,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
   title: { fontSize: 21, lineHeight: 27 },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  actions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 }));
