@@ -58,6 +58,15 @@ describe.each([
 });
 
 describe('createLinking', () => {
+  it('opens a launch link that the native module returns late', async () => {
+    const resolveLate = { then: (resolve) => setTimeout(resolve, 2000, IMPORT_LINK) };
+    await launchApp(resolveLate);
+
+    await advanceTime(2000);
+
+    expect(queryPreview()).toBeOnTheScreen();
+  });
+
   it('keeps the unsaved changes of an open Editor through an import', async () => {
     const { navigation } = await launchApp();
     act(() => navigation.navigate('Editor', { wheelId: 'wheel-1' }));

@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { StackRoutes } from './routes';
 
@@ -12,6 +13,9 @@ export function createLinking(shareOrigin: string | undefined): LinkingOptions<S
     // With Tabs as the initial route, a running app pushes Import instead of resetting its stack,
     // so an open Editor keeps its unsaved changes.
     config: { initialRouteName: 'Tabs', screens: {} },
+
+    // The default drops the launch link if the native module takes over 150 ms to return it.
+    getInitialURL: () => Linking.getInitialURL(),
 
     getStateFromPath(path) {
       const importPath = IMPORT_PATH.exec(path)?.[1];
