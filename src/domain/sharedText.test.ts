@@ -47,6 +47,12 @@ describe('parseSharedText', () => {
     'Join in (https://spinlight.example/w/K7QM2XRD?from=chat).',
     'https://spinlight.exa\nmple/w/K7QM\n2XRD thanks',
     'see spinlight.example/w/K7QM2XRD',
+    'our wheel (spinlight.example/w/K7QM2XRD)',
+    'Link:spinlight.example/w/K7QM2XRD',
+    '转盘spinlight.example/w/K7QM2XRD。',
+    'https://spinlight.example/w/k7qm-2xrd',
+    'https://spinlight.example/w/K7QM%202XRD',
+    'eNewsletter prize draw for all of our subscribers https://spinlight.example/w/K7QM2XRD',
     'spinlight://w/K7QM2XRD',
   ])('finds the short code in %j', (text) => {
     expect(parseText(text)).toEqual({ kind: 'shortCode', code: 'K7QM2XRD' });
@@ -79,6 +85,7 @@ describe('parseSharedText', () => {
     ['foreignLink', 'https://other.example/w/K7QM2XRD'],
     ['foreignLink', 'https://notspinlight.example/w/K7QM2XRD'],
     ['foreignLink', 'https://spinlight.example.other.example/w/K7QM2XRD'],
+    ['foreignLink', 'not-spinlight.example/w/K7QM2XRD'],
     ['foreignLink', 'https://spinlight.example:8443/w/K7QM2XRD'],
   ])('reports %s for %j', (reason, text) => {
     expect(parseText(text).problem).toEqual({ reason });

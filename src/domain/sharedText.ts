@@ -15,6 +15,10 @@ const WRAPPING = /[\s>]/g;
 /** Zero-width and direction marks, and soft hyphens, which chat apps insert into long words. */
 const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 const APP_LINK_PREFIX = 'spinlight://w/';
+/** A character that cannot be part of a host name, its port or the path `/w/`. */
+const URL_BOUNDARY = /[^\w.:/@-]|:(?!\d)/;
+/** Separators inside the short code of a link, which the share service also accepts. */
+const LINK_CODE_SEPARATORS = /%20|[-_.]/g;
 const URLS = /\b[a-z]{1,16}:\/\/\S*/gi;
 
 export type TextProblem = DecodeProblem | { reason: 'noCode' | 'ambiguousCode' | 'foreignLink' };
@@ -54,7 +58,7 @@ function findInlineCode(text: string): DecodeResult | null {
 function getLinkPrefixes(text: string, shareOrigin: string | undefined): string[] {
   if (!shareOrigin) return [APP_LINK_PREFIX];
   const hostPrefix = `${new URL(shareOrigin).host}/w/`;
-  const omitsScheme = text.split(/\s/).some((word) => word.startsWith(hostPrefix));
+  const omitsScheme = text.split(URL_BOUNDARY).some((word) => word.startsWith(hostPrefix));
   return [APP_LINK_PREFIX, omitsScheme ? hostPrefix : `//${hostPrefix}`];
 }
 
@@ -66,7 +70,8 @@ function findLink(text: string, shareOrigin: string | undefined): SharedContent 
   const prefixes = getLinkPrefixes(lowerCaseText, shareOrigin);
   const prefix = prefixes.find((candidate) => unwrappedText.includes(candidate));
   if (!prefix) return createProblem('foreignLink');
-  const code = normalizeShortCode(unwrappedText.split(prefix)[1]?.slice(0, 8) ?? '');
+  const path = unwrappedText.split(prefix)[1] ?? '';
+  const code = normalizeShortCode(path.replace(LINK_CODE_SEPARATORS, '').slice(0, 8));
   return code ? { kind: 'shortCode', code } : createProblem('truncated');
 }
 
@@ -91,10 +96,11 @@ export function parseSharedText(
   if (input.length > MAX_TEXT_LENGTH) return createProblem('tooLarge');
   // NFKC turns the full-width letters of East Asian keyboards into ASCII.
   const text = input.replace(INVISIBLE_CHARACTERS, '').normalize('NFKC');
+  const results = [findPart(text), findInlineCode(text), findLink(text, shareOrigin)];
   return (
-    findPart(text) ??
-    findInlineCode(text) ??
-    findLink(text, shareOrigin) ??
+    // Ordinary words such as "eNewsletter" can look like a damaged inline code beside a valid link.
+    results.find((result) => result && result.kind !== 'problem') ??
+    results.find((result) => result !== null) ??
     (acceptsBareShortCode ? findBareShortCode(text) : null) ??
     createProblem(text.includes('spinlight://import') ? 'damaged' : 'noCode')
   );
