@@ -63,7 +63,7 @@ function ScannerView({ onScan, onError, style }: ScannerViewProps): ReactNode {
   );
 }
 
-/** Stands in for the phone's scanner with the webcam, a file input and jsQR. */
+/** Stands in for the phone's scanner with the webcam, a file input and jsQR. It cannot crop. */
 export const browserQrScannerService: QrScannerService = {
   ScannerView,
 

@@ -2,9 +2,16 @@ import { toBuffer as renderQrCode } from 'qrcode';
 
 import { SAMPLE_PRIZES } from '../../dev/sampleWheels';
 import { createLockFields, createWheel } from '../../test/factories';
-import { createChineseWheel, getQrTexts } from '../../test/sharedWheels';
+import { createChineseWheel, createLargestWheel, getQrTexts } from '../../test/sharedWheels';
 import { pressButton, runDevCommand } from '../support/actions';
-import { getUrlPath, installCamera, openShare, showToCamera, submitCode } from '../support/sharing';
+import {
+  getUrlPath,
+  installCamera,
+  openShare,
+  pickImages,
+  showToCamera,
+  submitCode,
+} from '../support/sharing';
 import type { Scene } from './scene';
 
 const LONGEST_NAME = 'Annual international customer appreciation gala prize draw 7';
@@ -43,6 +50,11 @@ export const scenes: Scene[] = [
     overrides: { name: LONGEST_NAME, options: largeWheel.options, hiddenOdds: true },
     prepare: (page) => pressButton(page, 'Next part'),
   }),
+  createShareScene('share-most-parts', {
+    devices: ['small'],
+    overrides: { options: createLargestWheel().options },
+    prepare: (page) => pressButton(page, 'Previous part'),
+  }),
   createShareScene('share-offline', {
     devices: ['phone', 'landscape'],
     prepare: (page) => page.context().setOffline(true),
@@ -71,6 +83,16 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await showToCamera(page, await renderQrCode(getQrTexts(largeWheel)[2], { scale: 5 }));
       await page.getByText(/^2 of \d+ parts read/).waitFor();
+    },
+  },
+  {
+    name: 'import-partial-image',
+    devices: ['phone', 'small', 'landscape'],
+    async prepare(page) {
+      const qrTexts = getQrTexts(createChineseWheel()).slice(0, 10);
+      await pressButton(page, 'Import');
+      await pickImages(page, await Promise.all(qrTexts.map((text) => renderQrCode(text))));
+      await page.getByRole('button', { name: 'Crop image' }).waitFor();
     },
   },
   {

@@ -7,7 +7,13 @@ import {
   getInlineCode,
   getQrTexts,
 } from '../../test/sharedWheels';
-import { createPartCollector, createQrTexts, joinChunks, parseQrPart } from './qrParts';
+import {
+  createPartCollector,
+  createQrTexts,
+  formatMissingParts,
+  joinChunks,
+  parseQrPart,
+} from './qrParts';
 import { decodeInlineCode } from './shareCodec';
 
 function collectTexts(texts) {
@@ -65,5 +71,15 @@ describe('createPartCollector', () => {
     const { qrTexts, payload } = fixtures.multiPart;
 
     expect(decodeInlineCode(collectTexts(qrTexts)).payload).toEqual(payload);
+  });
+});
+
+describe('formatMissingParts', () => {
+  it.each([
+    [['a', null], '2'],
+    [[null, null, null, 'd'], '1–3'],
+    [[null, 'b', null, null, 'e', null], '1, 3–4, 6'],
+  ])('describes %j as "%s"', (chunks, expectedText) => {
+    expect(formatMissingParts(chunks)).toBe(expectedText);
   });
 });

@@ -54,3 +54,16 @@ export function createPartCollector(): (part: QrPart) => PartChunks {
 export function joinChunks(chunks: PartChunks): string | null {
   return chunks.includes(null) ? null : chunks.join('');
 }
+
+/** Lists the numbers of the missing parts, with each run as a range: "2, 5–9". */
+export function formatMissingParts(chunks: PartChunks): string {
+  const ranges: { first: number; last: number }[] = [];
+  chunks.forEach((chunk, index) => {
+    if (chunk !== null) return;
+    const number = index + 1;
+    const range = ranges.at(-1);
+    if (range?.last === number - 1) range.last = number;
+    else ranges.push({ first: number, last: number });
+  });
+  return ranges.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(', ');
+}

@@ -283,6 +283,8 @@ describe('Import: camera', () => {
 });
 
 describe('Import: images', () => {
+  const twentyParts = getQrTexts(createChineseWheel({ name: 'Gala' }));
+
   async function pickImages(scanPickedImages) {
     await renderImportScreen({ qrScanner: createQrScanner({ scanPickedImages }) });
     await pressControl('Pick image');
@@ -301,6 +303,22 @@ describe('Import: images', () => {
     await scanTexts(parts[0]);
 
     expect(queryPreview('Raffle')).toBeOnTheScreen();
+  });
+
+  it('names the parts past the 10 that Android reads from one image', async () => {
+    await pickImages(async () => twentyParts.slice(0, 10));
+
+    expect(screen.getByText('Missing: 11–20')).toBeOnTheScreen();
+  });
+
+  it('completes the wheel from a cropped image', async () => {
+    await pickImages(async ({ allowsCropping }) =>
+      allowsCropping ? twentyParts.slice(10) : twentyParts.slice(0, 10),
+    );
+
+    await pressControl('Crop image');
+
+    expect(queryPreview('Gala')).toBeOnTheScreen();
   });
 
   it('says when an image has no QR code', async () => {

@@ -1,10 +1,11 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useNetworkState } from 'expo-network';
 import { PixelRatio, Platform } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import Svg, { TSpan } from 'react-native-svg';
+import Svg, { Text as SvgText, TSpan } from 'react-native-svg';
 
 import { createFakeShareService } from '../../dev/share/createFakeShareService';
 import { createLockFields, createWheel } from '../../test/factories';
@@ -13,6 +14,7 @@ import { createChineseWheel, getInlineCode, getQrTexts } from '../../test/shared
 import { createSharePayload } from '../domain/sharePayload';
 
 jest.mock('expo-clipboard');
+jest.mock('expo-keep-awake');
 
 const OFFLINE_MESSAGE = 'Link needs internet — use QR instead';
 const threePartWheel = createChineseWheel({ optionCount: 9 });
@@ -98,6 +100,14 @@ describe('Share: QR code', () => {
     expect(getQrText()).toBe(getQrTexts(threePartWheel)[0]);
   });
 
+  it('keeps the screen awake while the parts cycle', async () => {
+    useKeepAwake.mockClear();
+
+    await renderShareScreen(threePartWheel);
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
   it('warns that the recipient of hidden odds will see the weights', async () => {
     await renderShareScreen(createWheel({ hiddenOdds: true }));
 
@@ -128,6 +138,26 @@ describe('Share: image', () => {
       { name: 'spinlight-wheel.png', type: 'png', content: Uint8Array.of(0x89, 0x50, 0x4e, 0x47) },
       undefined,
     );
+  });
+
+  it('offers Retry when the native capture never calls back', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await renderShareScreen();
+    await startCapture();
+
+    await advanceTime(20_000);
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    logError.mockRestore();
+  });
+
+  it('numbers the parts', async () => {
+    await renderShareScreen(threePartWheel);
+
+    await startCapture();
+
+    const texts = screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children);
+    expect(texts).toEqual(expect.arrayContaining(['1 of 3', '2 of 3', '3 of 3']));
   });
 
   it('requests 1216 pixels of width in the platform’s unit', async () => {

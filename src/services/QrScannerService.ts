@@ -12,6 +12,11 @@ export interface ScannerViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface PickOptions {
+  /** The user picks one image and crops it, because ML Kit reads at most 10 codes from an image. */
+  allowsCropping: boolean;
+}
+
 export interface QrScannerService {
   requestCameraPermission(): Promise<CameraPermission>;
   ScannerView: ComponentType<ScannerViewProps>;
@@ -19,5 +24,5 @@ export interface QrScannerService {
    * Returns the text of every QR code in the images that the user picks, or null on cancel.
    * Rejects if an image cannot be read, and on Android devices without Google Play.
    */
-  scanPickedImages(): Promise<string[] | null>;
+  scanPickedImages(options: PickOptions): Promise<string[] | null>;
 }

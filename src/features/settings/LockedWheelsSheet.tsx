@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Banner, BottomSheet, Button, ListGroup, ListRow, Text } from '../../components';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  COMPACT_FONT_SCALE,
+  ListGroup,
+  ListRow,
+  Text,
+} from '../../components';
 import { useDataState } from '../../data';
 import { useToggleLock } from '../lock';
 
@@ -37,7 +45,7 @@ function LockedWheelList({ onUnlock, onContinue }: LockedWheelListProps): ReactN
           label={name}
           aria-label={`${name}, Unlock`}
           accessory={
-            <Text variant="captionStrong" tone="accent">
+            <Text variant="captionStrong" tone="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               Unlock
             </Text>
           }

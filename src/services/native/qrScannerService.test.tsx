@@ -28,12 +28,26 @@ describe('qrScannerService', () => {
       .mockResolvedValueOnce([{ data: 'first' }, { data: 'second' }])
       .mockResolvedValueOnce([{ data: 'display value', raw: 'third' }]);
 
-    expect(await qrScannerService.scanPickedImages()).toEqual(['first', 'second', 'third']);
+    expect(await qrScannerService.scanPickedImages({ allowsCropping: false })).toEqual([
+      'first',
+      'second',
+      'third',
+    ]);
+  });
+
+  it('selects a single image for cropping, which the picker requires', async () => {
+    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    await qrScannerService.scanPickedImages({ allowsCropping: true });
+
+    expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ allowsEditing: true, allowsMultipleSelection: false }),
+    );
   });
 
   it('returns null when the picker is canceled', async () => {
     launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await qrScannerService.scanPickedImages()).toBeNull();
+    expect(await qrScannerService.scanPickedImages({ allowsCropping: false })).toBeNull();
   });
 });

@@ -29,10 +29,11 @@ export const qrScannerService: QrScannerService = {
     return canAskAgain ? 'denied' : 'blocked';
   },
 
-  async scanPickedImages() {
+  async scanPickedImages({ allowsCropping }) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
-      allowsMultipleSelection: true,
+      allowsEditing: allowsCropping,
+      allowsMultipleSelection: !allowsCropping,
     });
     if (!assets) return null;
     const texts: string[] = [];

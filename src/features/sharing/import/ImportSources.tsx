@@ -1,23 +1,18 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Linking, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { Linking, View } from 'react-native';
 
-import { Banner, Button, Section, Text, useWindowLayout } from '../../../components';
-import type { PartChunks } from '../../../domain/qrParts';
+import { Banner, Button, Section, useWindowLayout } from '../../../components';
 import { createStylesHook } from '../../../theme';
 import { ButtonRow } from '../ButtonRow';
 import { FigureLayout } from '../FigureLayout';
-import { PartProgress } from '../PartProgress';
 import { useExclusiveTask } from '../useExclusiveTask';
 import { CodeField } from './CodeField';
 import { describeProblem, type ImportProblem } from './importProblems';
 import type { ImportSession } from './importSession';
 import { Note } from './Note';
+import { ScanProgress } from './ScanProgress';
+import { useAnnouncement } from './useAnnouncement';
 import { Viewfinder } from './Viewfinder';
-
-/** `aria-live` works only on Android, and someone who aims a camera is not reading the screen. */
-function useAnnouncement(text: string): void {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
-}
 
 function ProblemBanner({ problem }: { problem: ImportProblem }): ReactNode {
   const { title, message } = describeProblem(problem);
@@ -25,23 +20,13 @@ function ProblemBanner({ problem }: { problem: ImportProblem }): ReactNode {
   return <Banner tone="danger" icon="alert-circle" title={title} message={message} />;
 }
 
-function ScanProgress({ chunks }: { chunks: PartChunks }): ReactNode {
-  const styles = useStyles();
-  const filledParts = chunks.map((chunk) => chunk !== null);
-  const summary = `${filledParts.filter(Boolean).length} of ${chunks.length} parts read`;
-  useAnnouncement(summary);
-  return (
-    <View style={styles.progress}>
-      <Text variant="bodyStrong">{summary}</Text>
-      <PartProgress filledParts={filledParts} />
-      <Text variant="caption" tone="muted">
-        This wheel has several QR codes. Scan the rest in any order.
-      </Text>
-    </View>
-  );
-}
-
-function CameraButton({ session }: { session: ImportSession }): ReactNode {
+function CameraButton({
+  session,
+  isPrimary,
+}: {
+  session: ImportSession;
+  isPrimary: boolean;
+}): ReactNode {
   const { camera, startCamera, stopCamera } = session;
   if (camera === 'on')
     return (
@@ -53,7 +38,14 @@ function CameraButton({ session }: { session: ImportSession }): ReactNode {
       />
     );
   if (camera === 'off')
-    return <Button variant="primary" icon="qrcode-scan" label="Scan QR" onPress={startCamera} />;
+    return (
+      <Button
+        variant={isPrimary ? 'primary' : 'secondary'}
+        icon="qrcode-scan"
+        label="Scan QR"
+        onPress={startCamera}
+      />
+    );
   if (camera !== 'blocked')
     return <Button icon="camera-outline" label="Try again" onPress={startCamera} />;
 
@@ -67,26 +59,36 @@ function CameraButton({ session }: { session: ImportSession }): ReactNode {
 
 /** The camera, the image picker and the code field. */
 export function ImportSources({ session }: { session: ImportSession }): ReactNode {
-  const { camera, chunks, failure, pickImages } = session;
+  const { camera, partialCode, failure, pickImages } = session;
   const [isPicking, runExclusive] = useExclusiveTask();
   const styles = useStyles();
   const { isShort } = useWindowLayout();
   const isCameraAvailable = camera === 'off' || camera === 'on';
+  const offersCropping = partialCode?.source === 'image';
   return (
     <FigureLayout
-      heightFraction={isShort ? 0.46 : 0.56}
+      heightFraction={isShort || offersCropping ? 0.46 : 0.56}
       renderFigure={(size) => <Viewfinder session={session} size={size} />}
     >
-      {chunks && <ScanProgress chunks={chunks} />}
+      {partialCode && <ScanProgress {...partialCode} />}
       {failure && failure.source !== 'text' && <ProblemBanner problem={failure.problem} />}
-      <ButtonRow>
-        <CameraButton session={session} />
+      {offersCropping && (
         <Button
-          variant={isCameraAvailable ? 'secondary' : 'primary'}
+          variant="primary"
+          icon="crop"
+          label="Crop image"
+          isBusy={isPicking}
+          onPress={() => runExclusive(() => pickImages({ allowsCropping: true }))}
+        />
+      )}
+      <ButtonRow>
+        <CameraButton session={session} isPrimary={!offersCropping} />
+        <Button
+          variant={isCameraAvailable || offersCropping ? 'secondary' : 'primary'}
           icon="image-outline"
           label="Pick image"
           isBusy={isPicking}
-          onPress={() => runExclusive(pickImages)}
+          onPress={() => runExclusive(() => pickImages({ allowsCropping: false }))}
         />
       </ButtonRow>
       <View style={styles.codeSection}>
@@ -102,5 +104,4 @@ export function ImportSources({ session }: { session: ImportSession }): ReactNod
 
 const useStyles = createStylesHook(({ spacing }) => ({
   codeSection: { marginTop: spacing.sm },
-  progress: { gap: 6, paddingHorizontal: spacing.xs },
 }));

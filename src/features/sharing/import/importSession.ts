@@ -4,19 +4,29 @@ import { createPartCollector, joinChunks, type PartChunks } from '../../../domai
 import { decodeInlineCode, validatePayload } from '../../../domain/shareCodec';
 import { parseSharedText, type SharedContent } from '../../../domain/sharedText';
 import type { SharePayload } from '../../../domain/sharePayload';
-import type { CameraPermission, QrScannerService } from '../../../services/QrScannerService';
+import type {
+  CameraPermission,
+  PickOptions,
+  QrScannerService,
+} from '../../../services/QrScannerService';
 import { ShareServiceError, type ShareService } from '../../../services/ShareService';
 import type { ImportProblem } from './importProblems';
 
 export type ImportSource = 'text' | 'link' | 'camera' | 'image';
 export type CameraStatus = 'off' | 'on' | 'failed' | Exclude<CameraPermission, 'granted'>;
 
+export interface PartialCode {
+  chunks: PartChunks;
+  /** The source of the latest part. */
+  source: ImportSource;
+}
+
 interface ImportState {
   /** The content of the code field. */
   text: string;
   camera: CameraStatus;
-  /** The chunks of the code whose part was read last. */
-  chunks: PartChunks | null;
+  /** The code whose part was read last, until it is complete. */
+  partialCode: PartialCode | null;
   isFetching: boolean;
   failure: { source: ImportSource; problem: ImportProblem } | null;
   /** The wheel to preview. */
@@ -27,7 +37,7 @@ interface ImportCommands {
   setText(text: string): void;
   submitText(text: string): void;
   openLink(url: string): void;
-  pickImages(): Promise<void>;
+  pickImages(options: PickOptions): Promise<void>;
   startCamera(): Promise<void>;
   stopCamera(status: 'off' | 'failed'): void;
   handleScan(qrText: string): void;
@@ -40,7 +50,7 @@ export type ImportSession = ImportState & ImportCommands;
 const INITIAL_STATE: ImportState = {
   text: '',
   camera: 'off',
-  chunks: null,
+  partialCode: null,
   isFetching: false,
   failure: null,
   payload: null,
@@ -78,15 +88,15 @@ export function createImportSession(
     function applyContent(source: ImportSource, content: SharedContent): void {
       switch (content.kind) {
         case 'payload':
-          return set({ payload: content.payload, camera: 'off', chunks: null });
+          return set({ payload: content.payload, camera: 'off', partialCode: null });
         case 'shortCode':
           return void fetchWheel(source, content.code);
         case 'part': {
           const chunks = collectPart(content.part);
           const inlineCode = joinChunks(chunks);
-          if (inlineCode === null) return set({ chunks });
+          if (inlineCode === null) return set({ partialCode: { chunks, source } });
           collectPart = createPartCollector();
-          set({ chunks: null });
+          set({ partialCode: null });
           return applyContent(source, decodeInlineCode(inlineCode));
         }
         case 'problem': {
@@ -124,15 +134,15 @@ export function createImportSession(
 
       openLink(url) {
         readTexts('link', [url]);
-        const { chunks, failure, isFetching, startCamera } = get();
+        const { partialCode, failure, isFetching, startCamera } = get();
         // The field keeps a link that failed to load, so that Continue can try it again.
         if (isFetching) set({ text: url });
-        else if (chunks && !failure) void startCamera();
+        else if (partialCode && !failure) void startCamera();
       },
 
-      async pickImages() {
+      async pickImages(options) {
         try {
-          const texts = await qrScanner.scanPickedImages();
+          const texts = await qrScanner.scanPickedImages(options);
           if (texts === null) return;
           if (texts.length === 0) return reportProblem('image', { reason: 'noQrCode' });
           readTexts('image', texts);

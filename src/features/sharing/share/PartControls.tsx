@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Text } from '../../../components';
+import { COMPACT_FONT_SCALE, IconButton, Text } from '../../../components';
 import { createStylesHook } from '../../../theme';
 import { PartProgress } from '../PartProgress';
 import type { PartCycle } from './usePartCycle';
@@ -17,7 +17,7 @@ export function PartControls({
   return (
     <View style={styles.row}>
       <View style={styles.position}>
-        <Text variant="bodyStrong" style={styles.label}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
           {index + 1} of {count}
         </Text>
         <PartProgress filledParts={Array.from({ length: count }, (_, part) => part === index)} />

@@ -8,10 +8,14 @@ import { FONT_FAMILIES, useTheme } from '../../../theme';
 import { computePosterLayout, fitCaption } from './posterLayout';
 import { measureModules, QR_BACKGROUND, QR_LEVEL } from './qrGeometry';
 
+/** Both native modules drop the callback of a capture that they cannot make. */
+const CAPTURE_TIMEOUT_MS = 20_000;
+
 interface QrPosterProps {
   wheelName: string;
   qrTexts: readonly string[];
   onCapture(pngBase64: string): void;
+  onError(error: Error): void;
 }
 
 /** Draws the shared image out of sight, and captures it once it is mounted. */
@@ -19,12 +23,12 @@ export const QrPoster = memo(function QrPoster({
   wheelName,
   qrTexts,
   onCapture,
+  onError,
 }: QrPosterProps): ReactNode {
   const { colors } = useTheme();
   const svgRef = useRef<Svg>(null);
-  const { width, height, unit, margin, cardSize, cards, captionY } = computePosterLayout(
-    qrTexts.length,
-  );
+  const { width, height, unit, margin, cardSize, labelHeight, cards, captionY } =
+    computePosterLayout(qrTexts.length);
   const pixelRatio = PixelRatio.get();
   const viewSize = { width: width / pixelRatio, height: height / pixelRatio };
   const textX = margin + 14 * unit;
@@ -36,8 +40,15 @@ export const QrPoster = memo(function QrPoster({
     const scale = Platform.OS === 'ios' ? pixelRatio : 1;
     const captureSize = { width: Math.floor(width / scale), height: Math.floor(height / scale) };
     const frame = requestAnimationFrame(() => svgRef.current?.toDataURL(onCapture, captureSize));
-    return () => cancelAnimationFrame(frame);
-  }, [onCapture, width, height, pixelRatio]);
+    const timer = setTimeout(
+      () => onError(new Error(`Svg.toDataURL did not call back within ${CAPTURE_TIMEOUT_MS} ms`)),
+      CAPTURE_TIMEOUT_MS,
+    );
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [onCapture, onError, width, height, pixelRatio]);
 
   return (
     <View aria-hidden style={styles.clip}>
@@ -61,6 +72,18 @@ export const QrPoster = memo(function QrPoster({
                     backgroundColor={QR_BACKGROUND}
                   />
                 </G>
+                {labelHeight > 0 && (
+                  <Text
+                    x={cardSize / 2}
+                    y={cardSize + 0.85 * labelHeight}
+                    textAnchor="middle"
+                    fill={colors.text}
+                    fontFamily={`${FONT_FAMILIES.semiBold}, sans-serif`}
+                    fontSize={0.75 * labelHeight}
+                  >
+                    {`${index + 1} of ${cards.length}`}
+                  </Text>
+                )}
               </G>
             );
           })}

@@ -2,7 +2,6 @@ import { base64 } from '@scure/base';
 import { useState, type ReactNode } from 'react';
 
 import { Button, useShareAnchor } from '../../../components';
-
 import { useServices } from '../../../services/Services';
 import { useRunAction } from '../../errors';
 import { useExclusiveTask } from '../useExclusiveTask';
@@ -12,6 +11,11 @@ interface ShareImageButtonProps {
   wheelName: string;
   qrTexts: readonly string[];
   isPrimary: boolean;
+}
+
+interface PendingCapture {
+  resolve(pngBase64: string): void;
+  reject(error: Error): void;
 }
 
 /** Shares one PNG that holds every QR code of a wheel. */
@@ -24,13 +28,14 @@ export function ShareImageButton({
   const runAction = useRunAction();
   const { ref, measureAnchor } = useShareAnchor();
   const [isSharing, runExclusive] = useExclusiveTask();
-  const [capture, setCapture] = useState<{ resolve(pngBase64: string): void } | null>(null);
+  const [capture, setCapture] = useState<PendingCapture | null>(null);
 
   async function shareImage(): Promise<void> {
     // The spinner gets a frame before the slow render of the poster.
     await new Promise(requestAnimationFrame);
-    const pngBase64 = await new Promise<string>((resolve) => setCapture({ resolve }));
-    setCapture(null);
+    const pngBase64 = await new Promise<string>((resolve, reject) =>
+      setCapture({ resolve, reject }),
+    ).finally(() => setCapture(null));
     const file = {
       name: 'spinlight-wheel.png',
       type: 'png',
@@ -49,7 +54,14 @@ export function ShareImageButton({
         isBusy={isSharing}
         onPress={() => runExclusive(() => runAction(shareImage))}
       />
-      {capture && <QrPoster wheelName={wheelName} qrTexts={qrTexts} onCapture={capture.resolve} />}
+      {capture && (
+        <QrPoster
+          wheelName={wheelName}
+          qrTexts={qrTexts}
+          onCapture={capture.resolve}
+          onError={capture.reject}
+        />
+      )}
     </>
   );
 }

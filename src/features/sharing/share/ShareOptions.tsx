@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useNetworkState } from 'expo-network';
 import { useMemo, type ReactNode } from 'react';
 
@@ -27,6 +28,9 @@ export function ShareOptions({
   wheel: Wheel;
   payload: SharePayload;
 }): ReactNode {
+  // One cycle of the parts can outlast a 30 s screen timeout. Deactivation rejects when Android has
+  // already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { share } = useServices();
   const isOffline = useNetworkState().isConnected === false;
   const copyText = useCopyText();

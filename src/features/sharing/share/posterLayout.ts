@@ -13,6 +13,8 @@ export interface PosterLayout {
   unit: number;
   margin: number;
   cardSize: number;
+  /** The height of the strip below each card that holds its number. It is 0 for a single code. */
+  labelHeight: number;
   cards: { x: number; y: number }[];
   /** The top of the caption, below the cards. */
   captionY: number;
@@ -28,18 +30,19 @@ export function computePosterLayout(partCount: number): PosterLayout {
   const rowCount = Math.ceil(partCount / columnCount);
   const cardSize = getCardSize(columnCount);
   const gap = Math.round(cardSize / 20);
+  const labelHeight = partCount > 1 ? Math.round(cardSize / 10) : 0;
   const getGridSize = (cardCount: number): number => cardCount * (cardSize + gap) - gap;
   const margin = Math.round(getGridSize(columnCount) / 16);
   const width = getGridSize(columnCount) + 2 * margin;
   const unit = width / 100;
-  const captionY = margin + getGridSize(rowCount);
+  const captionY = margin + getGridSize(rowCount) + rowCount * labelHeight;
   const cards = Array.from({ length: partCount }, (_, index) => {
     const rowIndex = Math.floor(index / columnCount);
     const rowLength = Math.min(columnCount, partCount - rowIndex * columnCount);
     return {
       x:
         Math.round((width - getGridSize(rowLength)) / 2) + (index % columnCount) * (cardSize + gap),
-      y: margin + rowIndex * (cardSize + gap),
+      y: margin + rowIndex * (cardSize + labelHeight + gap),
     };
   });
   return {
@@ -48,6 +51,7 @@ export function computePosterLayout(partCount: number): PosterLayout {
     unit,
     margin,
     cardSize,
+    labelHeight,
     cards,
     captionY,
   };
