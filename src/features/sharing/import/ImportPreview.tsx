@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { Button, Pill, Section, Text } from '../../../components';
+import { Button, COMPACT_FONT_SCALE, Pill, Section, Text } from '../../../components';
 import { useActions, useStores } from '../../../data';
 import { computeSegments, getInitialRotation, type SegmentSource } from '../../../domain/segments';
 import type { SharePayload } from '../../../domain/sharePayload';
@@ -91,7 +91,7 @@ export function ImportPreview({ payload, onAdded }: ImportPreviewProps): ReactNo
       }
     >
       <View style={styles.summary}>
-        <Text role="heading" variant="title" centered>
+        <Text role="heading" variant="title" centered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {name}
         </Text>
         <RulePills payload={payload} />

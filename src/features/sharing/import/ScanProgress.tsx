@@ -10,7 +10,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 const CAMERA_HINT = 'Scan the rest one at a time, in any order.';
 const IMAGE_HINT =
-  'Tap Crop image, pick the image again and frame up to 10 of the missing codes. Or add them from other images or the camera.';
+  'Tap Crop image, pick the image again and crop it around missing codes, with at most 10 codes in the frame. Or use other images or the camera.';
 
 /** Which parts of a code have been read, and how to read the others. */
 export function ScanProgress({ chunks, source }: PartialCode): ReactNode {
