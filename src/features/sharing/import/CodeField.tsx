@@ -1,6 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { Button, TextField } from '../../../components';
 import { createStylesHook } from '../../../theme';
@@ -8,9 +8,12 @@ import type { ImportSession } from './importSession';
 
 /** Longer pasted text is read but not shown, because it would slow the text field down. */
 const MAX_SHOWN_LENGTH = 2000;
+/** At the normal text size. The button moves below a narrower field. */
+const MIN_FIELD_WIDTH = 140;
 
 export function CodeField({ session }: { session: ImportSession }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { text, isFetching, setText, submitText, reportProblem } = session;
   const isEmpty = text.trim() === '';
 
@@ -42,7 +45,7 @@ export function CodeField({ session }: { session: ImportSession }): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        containerStyle={styles.field}
+        containerStyle={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
       />
       {isEmpty ? (
         <Button icon="content-paste" label="Paste" onPress={pasteClipboard} />
@@ -55,5 +58,5 @@ export function CodeField({ session }: { session: ImportSession }): ReactNode {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  field: { flexGrow: 1, flexShrink: 1 },
 }));
