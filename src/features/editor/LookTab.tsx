@@ -1,12 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ChoiceCard, COMPACT_FONT_SCALE, Section } from '../../components';
 import { computeSegments } from '../../domain/segments';
 import { WHEEL_STYLES } from '../../domain/wheelContent';
 import { convertDraftTheme } from '../../domain/wheelDraft';
-import { getTheme } from '../../theme';
+import { createStylesHook, getTheme } from '../../theme';
 import { ThemePicker, WheelTile } from '../themePicker';
 import { WHEEL_STYLE_NAMES } from '../wheel';
 import type { EditorStore } from './editorStore';
@@ -20,6 +20,7 @@ interface LookTabProps {
 }
 
 export function LookTab({ store, isReadOnly }: LookTabProps): ReactNode {
+  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const fitsOneRow = width >= MIN_ONE_ROW_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
   const preview = useStore(store, (state) => state.preview);
@@ -63,8 +64,8 @@ export function LookTab({ store, isReadOnly }: LookTabProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+const useStyles = createStylesHook(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   quarterCard: { flex: 1 },
   halfCard: { width: '50%' },
-});
+}));
