@@ -1,6 +1,7 @@
 import { createNames, createWheel } from '../test/factories';
 import { readStoredDraws } from '../test/storedData';
 import { forceSelection, openWheel, pressButton, readStorage, spinWheel } from './support/actions';
+import { FAST_ANIMATION } from './support/fastAnimation';
 import { registerPreview } from './support/registerPreview';
 import { findPointerIndex, readLabelAtPointer, readRotationTurns } from './support/wheelGeometry';
 
@@ -15,21 +16,6 @@ async function openSpinScreen(overrides = {}, options = {}) {
   const page = await openApp({ wheels: [createWheel(overrides)], ...options });
   await openWheel(page);
   return page;
-}
-
-/** Animation time runs 20 times faster. The watchdog's clock does not, so it ends no spin. */
-const FAST_ANIMATION_SCRIPT = `
-  const getTime = performance.now.bind(performance);
-  const requestFrame = requestAnimationFrame;
-  performance.now = () => getTime() * 20;
-  window.requestAnimationFrame = (callback) => requestFrame(() => callback(performance.now()));
-`;
-
-function openWithFastAnimation(overrides) {
-  return openSpinScreen(overrides, {
-    context: { reducedMotion: 'reduce' },
-    setUpPage: (page) => page.addInitScript(FAST_ANIMATION_SCRIPT),
-  });
 }
 
 /** Spins from the button or the winner card, and returns the name on the card and in the Draw. */
@@ -74,11 +60,14 @@ describe('Spin', () => {
   ])(
     'Acceptance check 5: 50 seeded spins of a %s wheel with %s odds stop inside the recorded winner',
     async (style, oddsMode, weights) => {
-      const page = await openWithFastAnimation({
-        style,
-        oddsMode,
-        options: weights.map((weight) => ({ weight })),
-      });
+      const page = await openSpinScreen(
+        {
+          style,
+          oddsMode,
+          options: weights.map((weight) => ({ weight })),
+        },
+        FAST_ANIMATION,
+      );
       await seedRandomSource(page, weights.length);
       const pointerNames = [];
 
@@ -96,7 +85,7 @@ describe('Spin', () => {
     'has the pointer, card and Draw agree for each of %i options',
     async (optionCount) => {
       const names = Array.from({ length: optionCount }, (_, index) => `${index + 1}`);
-      const page = await openWithFastAnimation({ options: names });
+      const page = await openSpinScreen({ options: names }, FAST_ANIMATION);
       const results = [];
 
       for (const index of names.keys()) {

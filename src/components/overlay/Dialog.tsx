@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, useTheme } from '../../theme';
-import { Text } from '../Text';
+import { COMPACT_FONT_SCALE, Text } from '../Text';
 import { Overlay, type OverlayProps, type PanelProps } from './Overlay';
 
 interface DialogProps extends OverlayProps {
@@ -42,6 +42,7 @@ function DialogPanel({
             role="heading"
             variant="title"
             centered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.title}
           >
             {title}
