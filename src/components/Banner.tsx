@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { getToneColor, Text } from './Text';
+
+/** With less room than this for its text, at the default text size, the action moves below it. */
+const MIN_CONTENT_WIDTH = 140;
 
 interface BannerProps {
   icon: IconName;
@@ -18,13 +21,14 @@ interface BannerProps {
 export function Banner({ icon, title, message, tone = 'accent', action }: BannerProps): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, styles[tone]]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <Icon name={icon} size={22} color={getToneColor(theme, tone)} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
@@ -57,7 +61,6 @@ const useStyles = createStylesHook(({ colors, radius, spacing }) => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

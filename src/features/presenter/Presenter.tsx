@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { Button, COMPACT_FONT_SCALE } from '../../components';
+import { Button } from '../../components';
 import { useActions } from '../../data';
 import type { Wheel } from '../../domain/wheel';
 import {
@@ -48,11 +48,13 @@ function PresenterContent({ wheel, layout }: { wheel: Wheel; layout: PresenterLa
       <SlidingFrame frame={layout.button} shift={shift / 2}>
         {isPoolEmpty && phase === 'idle' ? (
           <Button
-            icon="autorenew"
             label="Reset pool"
             onPress={resetPool}
             style={styles.button}
-            labelProps={{ maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
+            labelProps={{
+              allowFontScaling: false,
+              style: { fontSize: 24 * layout.scale, lineHeight: 32 * layout.scale },
+            }}
           />
         ) : (
           <SpinButton wheel={wheel} fontSize={26 * layout.scale} style={styles.button} />
