@@ -12,12 +12,12 @@ import { useRunAction } from '../errors';
 import { buildHistoryCsv, type HistoryCsv } from './buildHistoryCsv';
 import { useRequestGrants } from './useRequestGrants';
 
-export type ExportStep =
+type ExportStep =
   | { name: 'choice' }
   | { name: 'progress'; drawCount: number }
   | { name: 'copyFailed'; csv: HistoryCsv };
 
-export interface HistoryExport {
+interface HistoryExport {
   isOpen: boolean;
   step: ExportStep;
   openSheet(): void;

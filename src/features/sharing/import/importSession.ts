@@ -12,7 +12,7 @@ import type {
 import { ShareServiceError, type ShareService } from '../../../services/ShareService';
 import type { ImportProblem } from './importProblems';
 
-export type ImportSource = 'text' | 'link' | 'camera' | 'image';
+type ImportSource = 'text' | 'link' | 'camera' | 'image';
 export type CameraStatus = 'off' | 'on' | 'failed' | Exclude<CameraPermission, 'granted'>;
 
 export interface PartialCode {

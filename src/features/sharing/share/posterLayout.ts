@@ -6,7 +6,7 @@ import { appendSuffix, countCodePoints } from '../../../domain/text';
 const WIDE_CHARACTER = /[@MWmw\u{2190}-\u{10FFFF}]/u;
 
 /** Positions in the shared image, in pixels. */
-export interface PosterLayout {
+interface PosterLayout {
   width: number;
   height: number;
   /** The length that margins and type scale with: 1% of the width. */
