@@ -7,6 +7,7 @@ import { App } from './src/App';
 import { createCastService } from './src/services/native/castService';
 import { cryptoService } from './src/services/native/cryptoService';
 import { createFeedbackService } from './src/services/native/feedbackService';
+import { focusService } from './src/services/native/focusService';
 import { createHttpShareService } from './src/services/native/httpShareService';
 import { orientationService } from './src/services/native/orientationService';
 import { qrScannerService } from './src/services/native/qrScannerService';
@@ -24,6 +25,7 @@ const services: Services = {
   qrScanner: qrScannerService,
   cast: createCastService(),
   orientation: orientationService,
+  focus: focusService,
 };
 
 void preventAutoHideAsync();

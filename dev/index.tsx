@@ -6,10 +6,12 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { cryptoService } from '../src/services/native/cryptoService';
 import { createFeedbackService } from '../src/services/native/feedbackService';
+import { focusService } from '../src/services/native/focusService';
 import { orientationService } from '../src/services/native/orientationService';
 import { qrScannerService } from '../src/services/native/qrScannerService';
 import { shareSheetService } from '../src/services/native/shareSheetService';
 import type { Services } from '../src/services/Services';
+import { browserFocusService } from './browser/focusService';
 import { browserOrientationService } from './browser/orientationService';
 import { browserQrScannerService } from './browser/qrScannerService';
 import { browserShareSheetService } from './browser/shareSheetService';
@@ -33,6 +35,7 @@ const services: Services = {
   shareSheet: isBrowser ? browserShareSheetService : shareSheetService,
   qrScanner: isBrowser ? browserQrScannerService : qrScannerService,
   orientation: isBrowser ? browserOrientationService : orientationService,
+  focus: isBrowser ? browserFocusService : focusService,
 };
 
 function DevApp(): ReactNode {

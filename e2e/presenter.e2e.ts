@@ -49,6 +49,18 @@ describe('Presenter and the external display', () => {
     expect(readStoredDraws(await readStorage(page))).toMatchObject([{ optionName: displayedName }]);
   });
 
+  it('shows the wheel name, not an option, on a display that connects mid-drag', async () => {
+    const page = await openSpinScreen();
+    await page.getByTestId('wheel-gesture-area').hover({ position: { x: 190, y: 40 } });
+    await page.mouse.down();
+    await page.mouse.move(320, 300, { steps: 10 });
+
+    await runDevCommand(page, 'Connect display');
+
+    const strip = page.getByTestId('external-display').getByTestId('readout-strip');
+    expect(await strip.evaluate((element) => getComputedStyle(element).opacity)).toBe('0');
+  });
+
   it('exits Presenter on a long press', async () => {
     const page = await openSpinScreen({}, 'landscape');
     await pressButton(page, 'Presenter');

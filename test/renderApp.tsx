@@ -4,6 +4,7 @@ import { createFakeCastService } from '../dev/cast/createFakeCastService';
 import { createFakeShareService } from '../dev/share/createFakeShareService';
 import { App } from '../src/App';
 import { useStores } from '../src/data';
+import { focusService } from '../src/services/native/focusService';
 import { createMemoryStorage } from './memoryStorage';
 import { createStorageEntries } from './storedData';
 import { createTestCrypto } from './stores';
@@ -49,6 +50,7 @@ export async function renderApp({ services: overrides = {}, children = null, ...
     },
     cast: createFakeCastService(),
     orientation: { lockLandscape: jest.fn(async () => {}), unlock: jest.fn(async () => {}) },
+    focus: focusService,
     ...overrides,
   };
   let stores;

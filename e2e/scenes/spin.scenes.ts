@@ -17,8 +17,8 @@ export const LONGEST_NAME = 'Maximiliana Wolfeschlegelstein-Hausenber';
 
 const OPTION_SETS = {
   2: [
-    { name: 'Yes', icon: 'thumb-up' },
-    { name: 'No', icon: 'thumb-down' },
+    { name: 'Yes', icon: 'check-bold' },
+    { name: 'No', icon: 'close-thick' },
   ],
   8: SAMPLE_PRIZES,
   30: createSampleNames(30),

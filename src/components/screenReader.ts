@@ -16,13 +16,6 @@ export function getLastPressedControl(): HostInstance | null {
   return lastPressedControl;
 }
 
-/** Moves the focus of VoiceOver or TalkBack to `view`. A null or unmounted `view` is ignored. */
-export function moveScreenReaderFocus(view: HostInstance | null): void {
-  if (view && (Platform.OS === 'ios' || Platform.OS === 'android')) {
-    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-  }
-}
-
 /** VoiceOver cuts a normal announcement short when its focused control unmounts. */
 export function announceWithPriority(message: string): void {
   if (Platform.OS === 'ios') {

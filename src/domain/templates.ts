@@ -24,8 +24,8 @@ export const TEMPLATES = [
     description: 'Settle it in one spin.',
     settings: { style: 'classic', durationSec: 4 },
     options: [
-      { name: 'Yes', icon: 'thumb-up' },
-      { name: 'No', icon: 'thumb-down' },
+      { name: 'Yes', icon: 'check-bold' },
+      { name: 'No', icon: 'close-thick' },
     ],
   },
   {

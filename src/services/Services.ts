@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { CastService } from './CastService';
 import type { CryptoService } from './CryptoService';
 import type { FeedbackService } from './FeedbackService';
+import type { FocusService } from './FocusService';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { OrientationService } from './OrientationService';
 import type { QrScannerService } from './QrScannerService';
@@ -20,6 +21,7 @@ export interface Services {
   qrScanner: QrScannerService;
   cast: CastService;
   orientation: OrientationService;
+  focus: FocusService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

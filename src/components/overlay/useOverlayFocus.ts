@@ -1,8 +1,9 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { Text } from 'react-native';
 
+import { useServices } from '../../services/Services';
 import { useTheme } from '../../theme';
-import { getLastPressedControl, moveScreenReaderFocus } from '../screenReader';
+import { getLastPressedControl } from '../screenReader';
 
 /**
  * Moves the screen reader to the overlay's title once it has opened, and back to the control that
@@ -10,18 +11,21 @@ import { getLastPressedControl, moveScreenReaderFocus } from '../screenReader';
  */
 export function useOverlayFocus(visible: boolean): RefObject<Text | null> {
   const transitionMs = useTheme().animation.normalMs;
+  const { focus } = useServices();
   const titleRef = useRef<Text>(null);
 
   useEffect(() => {
     if (!visible) return;
     const opener = getLastPressedControl();
     // A title that is transparent or off screen cannot take the focus.
-    const timer = setTimeout(() => moveScreenReaderFocus(titleRef.current), transitionMs);
+    const timer = setTimeout(() => {
+      if (titleRef.current) focus.moveFocus(titleRef.current);
+    }, transitionMs);
     return () => {
       clearTimeout(timer);
-      moveScreenReaderFocus(opener);
+      if (opener) focus.moveFocus(opener);
     };
-  }, [visible, transitionMs]);
+  }, [visible, transitionMs, focus]);
 
   return titleRef;
 }

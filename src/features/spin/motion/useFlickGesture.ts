@@ -1,12 +1,12 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { getShortestDelta, normalizeAngle } from '../../../domain/angles';
 import { isFlick } from '../../../domain/spinPlan';
 import { getAngularVelocity, getTouchAngle } from '../../../domain/touchGeometry';
-import { startCoasting, type WheelMotion } from './wheelMotion';
+import { cancelGesture, startCoasting, type WheelMotion } from './wheelMotion';
 
 const ACTIVATION_DISTANCE = 6;
 
@@ -23,6 +23,9 @@ export function useFlickGesture(
   { isEnabled, onDragStart, onFlick }: FlickOptions,
 ): PanGesture {
   const lastTouchAngle = useSharedValue(0);
+
+  // A display that connects mid-drag unmounts the gesture, which then reports no end.
+  useEffect(() => () => scheduleOnUI(cancelGesture, motion), [motion]);
 
   return useMemo(() => {
     const { rotation, source } = motion;

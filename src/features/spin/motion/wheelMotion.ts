@@ -47,6 +47,11 @@ export function stopAt(motion: WheelMotion, angle: number): void {
   motion.rotation.set(angle);
 }
 
+export function cancelGesture(motion: WheelMotion): void {
+  'worklet';
+  if (motion.source.get() === 'gesture') motion.source.set('none');
+}
+
 /** Slows from `velocity` to rest. After a flick, this covers the time that storing the draw takes. */
 export function startCoasting(motion: WheelMotion, velocity: number): void {
   'worklet';

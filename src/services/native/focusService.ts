@@ -1,0 +1,7 @@
+import { AccessibilityInfo } from 'react-native';
+
+import type { FocusService } from '../FocusService';
+
+export const focusService: FocusService = {
+  moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+};
