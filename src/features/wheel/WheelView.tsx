@@ -10,6 +10,7 @@ import { SpeedFade } from './effects/SpeedFade';
 import { WinnerHighlight } from './effects/WinnerHighlight';
 import { CrossFadingFace } from './face/CrossFadingFace';
 import { useWedges } from './face/useWedges';
+import { RIM_UNDERLAP } from './face/Wedges';
 import { Pointer } from './pointer/Pointer';
 import { getScale, STYLE_SPECS } from './styleSpecs';
 import { layerStyles } from './SvgLayer';
@@ -46,14 +47,16 @@ export const WheelView = memo(function WheelView({
   const isSpinning = phase === 'spinning';
   const winner = phase === 'revealed' && winnerIndex !== null ? wedges[winnerIndex] : null;
   const faceStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
-  const sideStyle = [layerStyles.stack, sideStyles[pointerSide]];
+  const faceSide = 2 * Math.ceil((faceRadius + RIM_UNDERLAP) * scale);
 
   return (
     <View aria-hidden style={[layerStyles.root, { width: size, height: size }]}>
       {size > 0 && (
         <View style={[layerStyles.stack, { transform: [{ scaleY: verticalScale }] }]}>
           <Glow scale={scale} phase={phase} />
-          <View style={sideStyle}>
+          <View
+            style={[styles.faceFrame, styles[pointerSide], { width: faceSide, height: faceSide }]}
+          >
             <Animated.View testID="wheel-face" style={[layerStyles.stack, faceStyle]}>
               <CrossFadingFace
                 segments={segments}
@@ -72,7 +75,7 @@ export const WheelView = memo(function WheelView({
             </Animated.View>
           </View>
           <WheelBody wheelStyle={wheelStyle} scale={scale} phase={phase} />
-          <View style={sideStyle}>
+          <View style={[layerStyles.stack, styles[pointerSide]]}>
             <Pointer spec={spec} scale={scale} rotation={rotation} endAngles={endAngles} />
           </View>
         </View>
@@ -81,4 +84,9 @@ export const WheelView = memo(function WheelView({
   );
 });
 
-const sideStyles = StyleSheet.create({ top: {}, right: { transform: [{ rotate: '90deg' }] } });
+const styles = StyleSheet.create({
+  // Only as large as the face: the cached texture is smaller, and its empty corners are not blended.
+  faceFrame: { position: 'absolute', overflow: 'hidden' },
+  top: {},
+  right: { transform: [{ rotate: '90deg' }] },
+});

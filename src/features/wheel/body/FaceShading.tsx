@@ -17,17 +17,19 @@ export function FaceShading({ spec }: { spec: StyleSpec }): ReactNode {
   const hubShadowCenter = { x: 0.8, y: 2.2 };
   return (
     <>
-      <GradientPath
-        d={facePath}
-        opacity={spec.isPainted ? 0.3 : 0.4 + 0.6 * gloss}
-        gradient={createDiagonalGradient(faceRadius, [
-          [0, WHITE, 0.2],
-          [0.3, WHITE, 0.08],
-          [0.52, WHITE, 0],
-          [0.54, shadow, 0],
-          [1, shadow, 0.14],
-        ])}
-      />
+      {!spec.isPainted && (
+        <GradientPath
+          d={facePath}
+          opacity={0.4 + 0.6 * gloss}
+          gradient={createDiagonalGradient(faceRadius, [
+            [0, WHITE, 0.2],
+            [0.3, WHITE, 0.08],
+            [0.52, WHITE, 0],
+            [0.54, shadow, 0],
+            [1, shadow, 0.14],
+          ])}
+        />
+      )}
       <GradientPath
         d={createCirclePath(faceRadius + 0.5 - rimShadowWidth / 2)}
         strokeWidth={rimShadowWidth}

@@ -11,6 +11,9 @@ import { useFinish } from '../finishes';
 import type { RingRadii } from '../types';
 import { MiniatureContext } from './MiniatureContext';
 
+/** On a narrower ring the bevels would be thinner than a point. */
+const MIN_RELIEF_WIDTH = 2.5;
+
 /** Returns a gradient across a disc of `radius`, from the light at its top left to its bottom right. */
 export function createDiagonalGradient(radius: number, stops: readonly GradientStop[]): Gradient {
   return {
@@ -94,7 +97,9 @@ export function MetalRing({ innerRadius, outerRadius }: RingRadii): ReactNode {
         ])}
       />
 
-      {!isMiniature && <RingRelief innerRadius={innerRadius} outerRadius={outerRadius} />}
+      {!isMiniature && outerRadius - innerRadius >= MIN_RELIEF_WIDTH && (
+        <RingRelief innerRadius={innerRadius} outerRadius={outerRadius} />
+      )}
     </>
   );
 }

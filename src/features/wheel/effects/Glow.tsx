@@ -12,14 +12,18 @@ const GLOW_RADIUS = 132;
 const SHADOW_RADIUS = 108;
 const SHADOW_CENTER = { x: 0, y: 7 };
 const DOWNSAMPLING = 3;
-const OPACITIES: Record<WheelPhase, number> = { idle: 0.45, spinning: 0.85, revealed: 1 };
+/** The wheel covers everything within this radius, so both layers are rings. */
+const COVERED_RADIUS = 78;
+/** Fully opaque during a spin: a translucent group costs iOS an offscreen pass on every frame. */
+const OPACITIES: Record<WheelPhase, number> = { idle: 0.45, spinning: 1, revealed: 1 };
 
 const Halo = memo(function Halo({ scale }: { scale: number }): ReactNode {
   const { glow } = useFinish();
   return (
     <SvgLayer scale={scale} extent={GLOW_RADIUS} downsampling={DOWNSAMPLING}>
       <GradientPath
-        d={createCirclePath(GLOW_RADIUS)}
+        d={createCirclePath((COVERED_RADIUS + GLOW_RADIUS) / 2)}
+        strokeWidth={GLOW_RADIUS - COVERED_RADIUS}
         gradient={{
           center: ORIGIN,
           radius: GLOW_RADIUS,
@@ -42,7 +46,8 @@ const DropShadow = memo(function DropShadow({ scale }: { scale: number }): React
   return (
     <SvgLayer scale={scale} extent={SHADOW_RADIUS + SHADOW_CENTER.y} downsampling={DOWNSAMPLING}>
       <GradientPath
-        d={createCirclePath(SHADOW_RADIUS, SHADOW_CENTER)}
+        d={createCirclePath((COVERED_RADIUS + SHADOW_RADIUS) / 2, SHADOW_CENTER)}
+        strokeWidth={SHADOW_RADIUS - COVERED_RADIUS}
         opacity={scheme === 'dark' ? 1 : 0.5}
         gradient={{
           center: SHADOW_CENTER,
