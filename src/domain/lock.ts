@@ -2,7 +2,7 @@ import type { LockState, Wheel } from './wheel';
 
 export const PIN_LENGTH = 4;
 export const MAX_PIN_ATTEMPTS = 5;
-export const PIN_RETRY_DELAY_MS = 30_000;
+const PIN_RETRY_DELAY_MS = 30_000;
 export const FORGOT_PIN_DELAY_MS = 3_600_000;
 
 export const UNLOCKED_STATE: LockState = {

@@ -6,7 +6,7 @@ import { computeIntegerWeights, computeSum, type WeightedOption } from './odds';
 import { idSchema, type Option } from './wheel';
 import type { OddsMode } from './wheelContent';
 
-export const MIN_ARC = 1;
+const MIN_ARC = 1;
 
 export const segmentSchema = z.object({
   optionId: idSchema,

@@ -6,10 +6,6 @@ import type { SceneProps } from './types';
 
 type Size = Pick<SceneProps, 'width' | 'height'>;
 
-export function createAreaPath({ width, height }: Size): string {
-  return `M0 0H${width}V${height}H0Z`;
-}
-
 /** Returns the multiples of `step`, shifted to pass through `anchor`, that cover 0 to `length`. */
 export function listSteps(length: number, step: number, anchor: number): number[] {
   const first = (anchor % step) - step;
