@@ -76,7 +76,7 @@ export function Button({
   );
 }
 
-const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
+const useStyles = createStylesHook(({ scheme, colors, radius, spacing, shadow }) => ({
   base: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -90,7 +90,12 @@ const useStyles = createStylesHook(({ colors, radius, spacing, shadow }) => ({
   medium: { minHeight: 50 },
   large: { minHeight: 56 },
   primary: { backgroundColor: colors.accent, boxShadow: shadow.accentGlow },
-  secondary: { backgroundColor: colors.surfaceRaised, borderWidth: 1, borderColor: colors.border },
+  secondary: {
+    // On a light backdrop the raised surface is too close to the background.
+    backgroundColor: scheme === 'light' ? colors.surface : colors.surfaceRaised,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   quiet: { paddingHorizontal: spacing.md },
   danger: { backgroundColor: colors.dangerSoft, borderWidth: 1, borderColor: colors.danger },
   inactive: {

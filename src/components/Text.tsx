@@ -44,7 +44,8 @@ export function Text({
       style={[
         theme.typography[variant],
         { color: getToneColor(theme, tone) },
-        centered && { textAlign: 'center' },
+        // Explicit, so that a name in a right-to-left script lines up with the rest of its list.
+        { textAlign: centered ? 'center' : 'left' },
         style,
       ]}
     />
