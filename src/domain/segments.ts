@@ -53,18 +53,21 @@ export function computeSegments({ options, oddsMode, hiddenOdds }: SegmentSource
       ? drawnOptions.map(() => 1)
       : computeIntegerWeights(drawnOptions, oddsMode),
   );
-  const getBoundary = (index: number): number =>
-    index === arcs.length ? FULL_TURN : computeSum(arcs.slice(0, index));
 
-  return drawnOptions.map((option, index) => ({
-    optionId: option.id,
-    name: option.name,
-    color: option.color,
-    icon: option.icon,
-    startAngle: getBoundary(index),
-    endAngle: getBoundary(index + 1),
-    eligible: isEligible(option),
-  }));
+  let endAngle = 0;
+  return drawnOptions.map((option, index) => {
+    const startAngle = endAngle;
+    endAngle = index === arcs.length - 1 ? FULL_TURN : startAngle + (arcs[index] ?? 0);
+    return {
+      optionId: option.id,
+      name: option.name,
+      color: option.color,
+      icon: option.icon,
+      startAngle,
+      endAngle,
+      eligible: isEligible(option),
+    };
+  });
 }
 
 /** Returns the rotation that puts the middle of the first eligible segment under the pointer. */

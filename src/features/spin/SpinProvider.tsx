@@ -17,6 +17,7 @@ import { useCuePlayer } from './motion/useCuePlayer';
 import { useSpinAnimation } from './motion/useSpinAnimation';
 import { useTicks } from './motion/useTicks';
 import { stopAt, useWheelMotion, type WheelMotion } from './motion/wheelMotion';
+import { useSpinSegments } from './useSpinSegments';
 import { useSpinView } from './useSpinView';
 
 const MotionContext = createContext<WheelMotion | null>(null);
@@ -32,7 +33,8 @@ export function useActiveMotion(): WheelMotion {
 function SpinDriver({ wheel }: { wheel: Wheel }): null {
   const actions = useActions();
   const motion = useActiveMotion();
-  const { segments, revealedPlan } = useSpinView(wheel);
+  const { revealedPlan } = useSpinView(wheel);
+  const segments = useSpinSegments(wheel);
   const runningPlan = useSpinState(({ status, plan }) => (status === 'spinning' ? plan : null));
   const playCue = useCuePlayer(wheel);
 

@@ -19,6 +19,7 @@ import { StageScreen } from './components/StageScreen';
 import { WinnerCard } from './components/WinnerCard';
 import { EMPTY_POOL_MESSAGE } from './pool/describePool';
 import { computeSpinLayout } from './spinLayout';
+import { useSpinSegments } from './useSpinSegments';
 import { useSpinView } from './useSpinView';
 import { useWheelCommands, type WheelCommands, type WheelDestination } from './useWheelCommands';
 
@@ -65,7 +66,8 @@ export interface SpinStageProps {
 }
 
 export function SpinStage({ wheel, onBack, onOpen, onShowCastHelp }: SpinStageProps): ReactNode {
-  const { segments, revealedPlan } = useSpinView(wheel);
+  const { revealedPlan } = useSpinView(wheel);
+  const segments = useSpinSegments(wheel);
   const commands = useWheelCommands(wheel, onOpen);
 
   return (

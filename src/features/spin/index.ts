@@ -12,6 +12,7 @@ export { SpinProvider } from './SpinProvider';
 export { computeSpinLayout } from './spinLayout';
 export { SpinStage, type SpinStageProps } from './SpinStage';
 export { useActiveWheel, useActiveWheelOnFocus } from './useActiveWheel';
+export { useSpinSegments } from './useSpinSegments';
 export { useSpinView } from './useSpinView';
 export { useTestSpin, type TestSpin } from './useTestSpin';
 export { useWheelCommands, type WheelCommands, type WheelDestination } from './useWheelCommands';

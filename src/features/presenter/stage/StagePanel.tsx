@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Wheel } from '../../../domain/wheel';
-import { describePool, FittedName, Readout, useSpinView } from '../../spin';
+import { describePool, FittedName, Readout, useSpinSegments, useSpinView } from '../../spin';
 import { Caption } from './Caption';
 import { CAPTION_HEIGHT, type PresenterLayout } from './presenterLayout';
 import { WinnerReveal } from './WinnerReveal';
@@ -15,7 +15,8 @@ interface StagePanelProps {
 
 /** The text that an audience reads beside the wheel. It never includes odds. */
 export function StagePanel({ wheel, layout, emptyPoolMessage }: StagePanelProps): ReactNode {
-  const { phase, segments, revealedPlan, isPoolEmpty } = useSpinView(wheel);
+  const { phase, revealedPlan, isPoolEmpty } = useSpinView(wheel);
+  const segments = useSpinSegments(wheel);
   const { text, scale } = layout;
   const box = {
     width: text.width,

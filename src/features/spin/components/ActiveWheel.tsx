@@ -7,6 +7,7 @@ import type { Wheel } from '../../../domain/wheel';
 import { WheelView, type PointerSide } from '../../wheel';
 import { useFlickGesture } from '../motion/useFlickGesture';
 import { useActiveMotion } from '../SpinProvider';
+import { useSpinSegments } from '../useSpinSegments';
 import { useSpinView } from '../useSpinView';
 import { useStartSpin } from '../useStartSpin';
 
@@ -19,7 +20,8 @@ interface ActiveWheelProps {
 /** Shows the active wheel's spin. It takes no touches. */
 export function ActiveWheel({ wheel, size, pointerSide }: ActiveWheelProps): ReactNode {
   const { rotation } = useActiveMotion();
-  const { segments, phase, revealedPlan } = useSpinView(wheel);
+  const { phase, revealedPlan } = useSpinView(wheel);
+  const segments = useSpinSegments(wheel);
   return (
     <WheelView
       size={size}
